@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarDate } from './types';
+
+export function toCalendarDate(instant: Date): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Builds the instant from local calendar fields, so daylight saving cannot shift the hour. */
+export function toLocalInstant(date: CalendarDate, hour = 0, minute = 0): Date {
+  const instant = parseISO(date);
+  instant.setHours(hour, minute);
+  return instant;
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}

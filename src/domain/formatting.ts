@@ -1,0 +1,97 @@
+import { getYear } from './dates';
+import type { CalendarDate, Timestamp } from './types';
+
+const DATE_STYLES = {
+  /** Jun 17 */
+  short: { month: 'short', day: 'numeric' },
+  /** Thu, Jun 17 */
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Thursday, Jun 17 */
+  long: { weekday: 'long', month: 'short', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+// The output goes back into number fields, so it has Latin digits and no grouping.
+const NUMBER_OPTIONS = { numberingSystem: 'latn', useGrouping: false };
+const numberFormat = new Intl.NumberFormat(undefined, NUMBER_OPTIONS);
+const oneDecimalFormat = new Intl.NumberFormat(undefined, {
+  ...NUMBER_OPTIONS,
+  minimumFractionDigits: 1,
+});
+const countFormat = new Intl.NumberFormat(undefined, { ...NUMBER_OPTIONS, useGrouping: true });
+
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Formatters are cached because constructing one is slow. A cached one would keep its time zone
+ * after the user travels, so all use UTC and are given local fields encoded as UTC.
+ */
+function formatUtcFields(epochMs: number, options: Intl.DateTimeFormatOptions): string {
+  const cacheKey = JSON.stringify(options);
+  const format =
+    dateTimeFormats.get(cacheKey) ??
+    new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  dateTimeFormats.set(cacheKey, format);
+  return format.format(epochMs);
+}
+
+/** Includes the year unless it is the year of `today`. A null `today` always includes it. */
+export function formatDate(
+  date: CalendarDate,
+  today: CalendarDate | null,
+  style: DateStyle = 'short',
+): string {
+  const isCurrentYear = today !== null && getYear(date) === getYear(today);
+  return formatUtcFields(
+    Date.parse(`${date}T00:00:00Z`),
+    isCurrentYear ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' },
+  );
+}
+
+export function formatDateOrToday(
+  date: CalendarDate,
+  today: CalendarDate,
+  style?: DateStyle,
+): string {
+  return date === today ? 'Today' : formatDate(date, today, style);
+}
+
+export function formatTimeOfDay(hour: number, minute: number): string {
+  return formatUtcFields(Date.UTC(2000, 0, 1, hour, minute), {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+export function formatTime(timestamp: Timestamp): string {
+  const instant = new Date(timestamp);
+  return formatTimeOfDay(instant.getHours(), instant.getMinutes());
+}
+
+export function roundNumber(value: number, decimalPlaces: number): number {
+  const scale = 10 ** decimalPlaces;
+  // Adding 0 turns negative zero into zero.
+  return Math.round(value * scale) / scale + 0;
+}
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(roundNumber(value, 3)).replace('-', '−');
+}
+
+export function formatPercent(value: number): string {
+  return `${oneDecimalFormat.format(roundNumber(value, 1))}%`;
+}
+
+export function pluralizeNoun(count: number | null, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${countFormat.format(count)} ${pluralizeNoun(count, noun)}`;
+}
+
+/** Joins the non-empty parts of a one-line summary. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
