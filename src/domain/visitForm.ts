@@ -1,3 +1,4 @@
+import { hasErrors } from './fieldErrors';
 import { formatNumber } from './formatting';
 import { setFields } from './inspection';
 import {
@@ -73,9 +74,17 @@ export function validateVisitForm(form: VisitForm): InspectionErrors {
   return errors;
 }
 
+/** The errors in what has been typed. A missing required value is reported only on submission. */
+export function validateEnteredText(form: VisitForm): InspectionErrors {
+  const allErrors = validateVisitForm(form);
+  const errors: InspectionErrors = { notes: allErrors.notes };
+  for (const field of NUMBER_FIELDS) {
+    if (getNumberText(form, field).trim() !== '') errors[field] = allErrors[field];
+  }
+  return errors;
+}
+
 export function hasUnsavedChanges(form: VisitForm, savedInspection: Inspection): boolean {
-  const hasInvalidText = NUMBER_FIELDS.some(
-    (field) => form.inspection[field] === null && getNumberText(form, field).trim() !== '',
-  );
+  const hasInvalidText = hasErrors(validateEnteredText(form));
   return hasInvalidText || JSON.stringify(form.inspection) !== JSON.stringify(savedInspection);
 }

@@ -1,0 +1,76 @@
+import { StorageWriteError } from './errors';
+import { createSerialQueue } from './serialQueue';
+
+export type SqlValue = string | number | null;
+
+/** What a repository needs to run statements. */
+export interface SqlExecutor {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection extends SqlExecutor {
+  closeAsync(): Promise<void>;
+}
+
+export type SqlOperation<Result> = (sql: SqlExecutor) => Promise<Result>;
+
+/**
+ * Serialises all access to one connection, so a read never sees half of a transaction.
+ * An operation must not call back into its `Database`: it would wait for itself.
+ */
+export interface Database {
+  runQuery<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /** Rejects with `StorageWriteError`, after a rollback, when any statement fails. */
+  runInTransaction<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// The transaction helpers of expo-sqlite either open a second connection, which has foreign keys
+// off, or replace the cause of a failure with a rollback error.
+async function executeTransaction<Result>(
+  connection: SqlConnection,
+  operation: SqlOperation<Result>,
+): Promise<Result> {
+  try {
+    await connection.execAsync('BEGIN');
+    const result = await operation(connection);
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (cause) {
+    // SQLite rolls back by itself on a full disk, and ROLLBACK then fails.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw new StorageWriteError(cause);
+  }
+}
+
+async function isDamaged(connection: SqlConnection): Promise<boolean> {
+  const rows = await connection
+    .getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', [])
+    .catch(() => []);
+  return rows[0]?.quick_check !== 'ok';
+}
+
+/**
+ * `onDamaged` is called when a query fails because the file is corrupt. The integrity check reads
+ * every page, so it runs after a failed query and not at each launch.
+ */
+export function createDatabase(connection: SqlConnection, onDamaged?: () => void): Database {
+  const enqueue = createSerialQueue();
+  let closePromise: Promise<void> | undefined;
+  return {
+    runQuery: (operation) =>
+      enqueue(async () => {
+        try {
+          return await operation(connection);
+        } catch (error) {
+          if (!closePromise && (await isDamaged(connection))) onDamaged?.();
+          throw error;
+        }
+      }),
+    runInTransaction: (operation) => enqueue(() => executeTransaction(connection, operation)),
+    close: () => (closePromise ??= enqueue(() => connection.closeAsync())),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Database } from '../db/database';
+import { initializeDatabase } from '../db/initializeDatabase';
+import type { AppDependencies } from './appDependencies';
+import { createReminderService, type ReminderService } from './reminderService';
+
+/**
+ * The first parameter of every service. A service resolves when its transaction has committed and
+ * does not await the reminder sync, so no screen waits for notifications or a permission prompt.
+ */
+export interface ServiceContext {
+  database: Database;
+  reminders: ReminderService;
+  getCurrentTime: () => Date;
+}
+
+type ServiceDependencies = Pick<
+  AppDependencies,
+  'openDatabase' | 'reminderScheduler' | 'getCurrentTime'
+>;
+
+export async function openServiceContext(
+  { openDatabase, reminderScheduler, getCurrentTime }: ServiceDependencies,
+  onDatabaseDamaged?: () => void,
+): Promise<ServiceContext> {
+  const database = await initializeDatabase(await openDatabase(), onDatabaseDamaged);
+  return {
+    database,
+    reminders: createReminderService(database, reminderScheduler, getCurrentTime),
+    getCurrentTime,
+  };
+}
