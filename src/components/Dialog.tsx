@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Topic } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
+import { FadeIn } from './FadeIn';
+import { IconBadge, type IconName } from './Icon';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface DialogProps {
+  icon?: IconName;
+  topic?: Topic;
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A question with buttons. A dialog with a text field is a `FormDialog`. */
+export function Dialog({
+  icon,
+  topic,
+  title,
+  message,
+  onDismiss,
+  children,
+}: DialogProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <FadeIn
+        style={tw`my-auto w-full max-w-dialog shrink self-center overflow-hidden rounded-card border border-divider bg-surface`}
+      >
+        <ScrollView
+          style={tw`grow-0`}
+          contentContainerStyle={tw`gap-2 p-5`}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          <View style={tw`gap-3 pb-3`}>
+            {icon && <IconBadge name={icon} topic={topic} />}
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="body" color="textMuted">
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </ScrollView>
+      </FadeIn>
+    </Overlay>
+  );
+}

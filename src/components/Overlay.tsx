@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+interface OverlayProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer inside the safe area. The backdrop and Android's Back button dismiss it. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  const { tw } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <View
+        onAccessibilityEscape={onDismiss}
+        style={[tw`flex-1 bg-scrim px-4`, { paddingTop: top + 12, paddingBottom: bottom + 12 }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        {children}
+        <DoubleTapGuard key={label} />
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A longer title would take more than two lines at the headline size. */
+const MAX_HEADLINE_LENGTH = 24;
+
+interface ScreenHeaderProps {
+  title: string;
+  onBack: () => void;
+  /** A form is closed, where other screens go back. */
+  isForm?: boolean;
+  /** The title names the context, and the body has the main heading. */
+  isTitleSmall?: boolean;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  onBack,
+  isForm,
+  isTitleSmall,
+  action,
+}: ScreenHeaderProps): ReactNode {
+  const { tw, isNarrow } = useTheme();
+  const isLong = title.length > MAX_HEADLINE_LENGTH;
+  const shortTitleVariant = isTitleSmall || isNarrow ? 'title' : 'headline';
+  return (
+    <View style={tw`flex-row items-center gap-1 px-1 pb-1`}>
+      <IconButton
+        icon={isForm ? 'close' : 'arrow-left'}
+        label={isForm ? 'Close' : 'Go back'}
+        onPress={onBack}
+      />
+      <Text
+        role="heading"
+        variant={isLong ? 'label' : shortTitleVariant}
+        numberOfLines={2}
+        classes="flex-1"
+      >
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}

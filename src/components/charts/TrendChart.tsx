@@ -1,0 +1,177 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+
+import {
+  calculateChartGeometry,
+  findNearestIndex,
+  scaleToY,
+  type AxisTicks,
+} from '../../domain/chartGeometry';
+import { formatNumber } from '../../domain/formatting';
+import type { Topic } from '../../theme/palette';
+import { useTheme } from '../../theme/ThemeProvider';
+import { TEXT_STYLES } from '../../theme/typography';
+import { Text } from '../Text';
+import { useHorizontalGesture } from '../useHorizontalGesture';
+
+const HEIGHT = 100;
+const AXIS_WIDTH = 30;
+/** Leaves room for the largest point at each edge. */
+const PLOT_INSET = 9;
+/** Screen and card padding, for a first frame that is drawn before layout has been measured. */
+const ESTIMATED_MARGIN = 66;
+
+interface TrendChartProps {
+  title: string;
+  topic: Topic;
+  /** Oldest first. */
+  values: readonly number[];
+  ticks: AxisTicks;
+  formatValue?: (value: number) => string;
+  /** Follows the selected value in the heading. */
+  unit: string;
+  threshold?: number;
+  selectedIndex: number;
+  onSelectIndex: (index: number) => void;
+}
+
+export function TrendChart({
+  title,
+  topic,
+  values,
+  ticks,
+  formatValue = formatNumber,
+  unit,
+  threshold,
+  selectedIndex,
+  onSelectIndex,
+}: TrendChartProps): ReactNode {
+  const { tw, colors } = useTheme();
+  const [width, setWidth] = useState(useWindowDimensions().width - ESTIMATED_MARGIN);
+  const area = {
+    left: AXIS_WIDTH + PLOT_INSET,
+    right: width - PLOT_INSET,
+    top: PLOT_INSET,
+    bottom: HEIGHT - PLOT_INSET,
+  };
+  const { points, linePath, areaPath } = calculateChartGeometry(values, ticks, area);
+  const gestureProps = useHorizontalGesture((x) =>
+    onSelectIndex(findNearestIndex(x, values.length, area)),
+  );
+  const accentColor = colors[`${topic}Accent`];
+  const valueLabels = values.map((value) => formatValue(value));
+  const createGridlinePath = (value: number): string =>
+    `M${AXIS_WIDTH} ${scaleToY(value, ticks, area)}H${width}`;
+
+  return (
+    <View style={tw`gap-1`}>
+      <View style={tw`flex-row flex-wrap items-baseline justify-between gap-x-3`}>
+        <Text variant="label" color={topic}>
+          {title}
+        </Text>
+        <View style={tw`flex-row items-baseline gap-1`}>
+          <Text variant="headline" classes="tabular-nums">
+            {valueLabels[selectedIndex]}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {unit}
+          </Text>
+        </View>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={`${title}, oldest first: ${valueLabels.join(', ')}`}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        {...gestureProps}
+      >
+        <View style={{ pointerEvents: 'none' }}>
+          <Svg width="100%" height={HEIGHT}>
+            <Path d={ticks.map(createGridlinePath).join('')} stroke={colors.divider} />
+            {ticks.map((tick) => (
+              <SvgText
+                key={tick}
+                x={AXIS_WIDTH - 8}
+                y={scaleToY(tick, ticks, area) + 4.5}
+                textAnchor="end"
+                fontFamily={TEXT_STYLES.compact.fontFamily}
+                fontSize={TEXT_STYLES.compact.fontSize}
+                fill={colors.textMuted}
+              >
+                {tick}
+              </SvgText>
+            ))}
+            <Path d={areaPath} fill={accentColor} fillOpacity={0.14} />
+            {threshold !== undefined && (
+              <Path
+                testID="chart-threshold"
+                d={createGridlinePath(threshold)}
+                stroke={colors.dangerAccent}
+                strokeWidth={1.5}
+                strokeDasharray={[5, 4]}
+              />
+            )}
+            <Path
+              d={linePath}
+              fill="none"
+              stroke={accentColor}
+              strokeWidth={3}
+              strokeLinejoin="round"
+            />
+            {points.map(({ x, y }, index) => (
+              <Circle
+                key={index}
+                testID="chart-point"
+                cx={x}
+                cy={y}
+                r={index === selectedIndex ? 7 : 4.5}
+                fill={accentColor}
+                stroke={colors.surface}
+                strokeWidth={2}
+              />
+            ))}
+          </Svg>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The first, middle and last of `labels`, under the points of the charts above. */
+export function ChartDates({ labels }: { labels: readonly string[] }): ReactNode {
+  const { tw, isNarrow } = useTheme();
+  const lastIndex = labels.length - 1;
+  const middleIndex = Math.floor(lastIndex / 2);
+  const hasMiddleLabel = lastIndex > 1 && lastIndex !== 3 && !isNarrow;
+  const renderLabel = (index: number): ReactNode => (
+    <Text
+      variant="compact"
+      color="textMuted"
+      classes={index > 0 && index === lastIndex ? 'shrink text-right' : 'shrink'}
+    >
+      {labels[index]}
+    </Text>
+  );
+  return (
+    <View
+      style={[
+        tw.style('flex-row gap-3', lastIndex === 0 ? 'justify-center' : 'justify-between'),
+        { marginLeft: AXIS_WIDTH },
+      ]}
+    >
+      {renderLabel(0)}
+      {hasMiddleLabel && (
+        <View
+          style={[
+            tw`absolute -ml-12 w-24 items-center`,
+            { left: `${(middleIndex / lastIndex) * 100}%` },
+          ]}
+        >
+          {renderLabel(middleIndex)}
+        </View>
+      )}
+      {lastIndex > 0 && renderLabel(lastIndex)}
+    </View>
+  );
+}

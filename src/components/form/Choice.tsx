@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const VARIANT_CLASSES = {
+  /** The graphic, the text and a check mark in a line. */
+  row: 'min-h-16 flex-row items-center gap-2.5 px-3 py-2',
+  /** The graphic above centred text, with a check mark in the corner. */
+  card: 'items-center justify-center gap-1.5 px-2 py-3',
+  /** A small card with no check mark. */
+  tile: 'items-center justify-center gap-0.5 py-2',
+  /** A tonal tile for use on a card or dialog. */
+  chip: 'items-center justify-center px-2 py-1',
+};
+
+export type ChoiceVariant = keyof typeof VARIANT_CLASSES;
+
+export interface ChoiceContent {
+  label: string;
+  hint?: string;
+  graphic?: ReactNode;
+}
+
+interface ChoiceProps extends ChoiceContent {
+  variant: ChoiceVariant;
+  isSelected: boolean;
+  isClearable: boolean;
+  hasCheckMark: boolean;
+  onPress: () => void;
+  sizeStyle: ViewStyle;
+}
+
+export function Choice({
+  label,
+  hint,
+  graphic,
+  variant,
+  isSelected,
+  isClearable,
+  hasCheckMark,
+  onPress,
+  sizeStyle,
+}: ChoiceProps): ReactNode {
+  const { tw } = useTheme();
+  const isRow = variant === 'row';
+  const textClasses = isRow ? undefined : 'text-center';
+  const background = variant === 'chip' ? 'bg-surfaceRaised' : 'bg-surface';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={hint ? `${label}, ${hint}` : label}
+      accessibilityHint={isSelected && isClearable ? 'Clears this choice' : undefined}
+      onPress={onPress}
+      style={{
+        ...tw.style(
+          'rounded-choice',
+          VARIANT_CLASSES[variant],
+          isSelected ? 'bg-surfaceSelected' : background,
+        ),
+        ...sizeStyle,
+      }}
+    >
+      {/* The outline is a layer of its own, so that its thickness does not move the content. */}
+      <View
+        style={tw.style(
+          'absolute inset-0 rounded-choice',
+          isSelected ? 'border-2 border-primary' : variant !== 'chip' && 'border border-divider',
+        )}
+      />
+      {graphic}
+      <View style={isRow ? tw`flex-1` : tw`max-w-full`}>
+        <Text
+          variant={variant === 'tile' && graphic ? 'compactStrong' : 'label'}
+          classes={textClasses}
+        >
+          {label}
+        </Text>
+        {hint !== undefined && (
+          <Text
+            variant={variant === 'chip' ? 'compact' : 'caption'}
+            color="textMuted"
+            classes={textClasses}
+          >
+            {hint}
+          </Text>
+        )}
+      </View>
+      {isSelected && hasCheckMark && (
+        <View style={isRow ? tw`-ml-2` : tw`absolute right-2.5 top-2.5`}>
+          <Icon name="check-circle" size={22} />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,105 @@
+import { useRef, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../theme/ThemeProvider';
+import { DOUBLE_TAP_MS } from '../../theme/timing';
+import { Choice, type ChoiceContent, type ChoiceVariant } from './Choice';
+import { Field } from './Field';
+
+export interface ChoiceOption<Value> extends ChoiceContent {
+  value: Value;
+}
+
+export function createOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+  getContent?: (value: Value) => Omit<ChoiceContent, 'label'>,
+): ChoiceOption<Value>[] {
+  return values.map((value) => ({ value, label: labels[value], ...getContent?.(value) }));
+}
+
+interface ChoiceGroupProps<Value> {
+  label: string;
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  hint?: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** When given, a tap on the selected option clears it. */
+  onClear?: () => void;
+  variant: ChoiceVariant;
+  /** When absent, each option is as wide as its label and the options wrap. */
+  columnCount?: number;
+  error?: string;
+  /** A button that follows the last option. */
+  action?: ReactNode;
+}
+
+function getSizeStyle(columnCount: number | undefined): ViewStyle {
+  if (columnCount === undefined) return { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 10 };
+  // With the gaps added, exactly `columnCount` options of this basis fit in a line.
+  return { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` };
+}
+
+export function ChoiceGroup<Value extends string | number>({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  options,
+  value,
+  onChange,
+  onClear,
+  variant,
+  columnCount,
+  error,
+  action,
+}: ChoiceGroupProps<Value>): ReactNode {
+  const { tw, isNarrow, isStacked } = useTheme();
+  const lastPressTimeRef = useRef(0);
+  const isSmall = variant === 'tile' || variant === 'chip';
+  const stackedColumnCount = isSmall ? undefined : 1;
+  const visibleColumnCount = isStacked ? stackedColumnCount : columnCount;
+  const isCramped = isNarrow && visibleColumnCount !== 1 && variant === 'row';
+
+  function handlePress(pressedValue: Value, pressTime: number): void {
+    const isDoubleTap = pressTime - lastPressTimeRef.current < DOUBLE_TAP_MS;
+    lastPressTimeRef.current = pressTime;
+    if (pressedValue !== value || !onClear) onChange(pressedValue);
+    else if (!isDoubleTap) onClear();
+  }
+
+  return (
+    <Field
+      label={isLabelHidden ? undefined : label}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+    >
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={tw.style('flex-row flex-wrap', isSmall && isNarrow ? 'gap-1' : 'gap-2')}
+      >
+        {options.map(({ value: optionValue, ...content }) => (
+          <Choice
+            key={optionValue}
+            {...content}
+            variant={variant}
+            isSelected={optionValue === value}
+            isClearable={onClear !== undefined}
+            hasCheckMark={!isSmall && !isCramped}
+            // Five values in a line are slightly narrower than 56 dp on the smallest phones.
+            sizeStyle={{
+              ...getSizeStyle(visibleColumnCount),
+              ...(visibleColumnCount === 5 && { minWidth: 0 }),
+            }}
+            onPress={() => handlePress(optionValue, Date.now())}
+          />
+        ))}
+        {action}
+      </View>
+    </Field>
+  );
+}
