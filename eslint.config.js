@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
@@ -67,6 +67,18 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

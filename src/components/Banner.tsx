@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Topic } from '../theme/palette';
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import type { Topic } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 
 export const SAVE_ERROR_MESSAGE = "Couldn't save — storage may be full";
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '../theme/palette';
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 
 const VARIANTS = {
   primary: { classes: 'bg-primary', color: 'onPrimary' },

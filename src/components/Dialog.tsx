@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { Topic } from '../theme/palette';
-import { useTheme } from '../theme/ThemeProvider';
 import { FadeIn } from './FadeIn';
 import { IconBadge, type IconName } from './Icon';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import type { Topic } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface DialogProps {
   icon?: IconName;

@@ -7,7 +7,7 @@ import { TRANSITION_MS } from '../theme/timing';
 /** Starts partly visible, so that the content can be read from the first frame. */
 const INITIAL_OPACITY = 0.4;
 
-export function FadeIn({ style, children }: { style: ViewStyle; children: ReactNode }): ReactNode {
+export function FadeIn({ style, children }: { style: ViewStyle; children?: ReactNode }): ReactNode {
   const { isMotionReduced } = useTheme();
   const [opacity] = useState(() => new Animated.Value(INITIAL_OPACITY));
   useEffect(() => {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { SaveErrorBanner } from './Banner';
 import { Button, ButtonRow } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface FormDialogProps {
   title: string;

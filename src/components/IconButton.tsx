@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface IconButtonProps extends Pick<PressableProps, 'onLongPress' | 'onPressOut'> {
   icon: IconName;

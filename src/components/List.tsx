@@ -1,9 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 
-interface ListProps<Item> extends Pick<
+type ListProps<Item> = Pick<
   FlatListProps<Item>,
   | 'data'
   | 'renderItem'
@@ -12,9 +12,7 @@ interface ListProps<Item> extends Pick<
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
   | 'onEndReached'
-> {
-  ref?: Ref<FlatList<Item>>;
-}
+>;
 
 /** A virtualised screen body. Items are keyed by `id` and carry their own bottom margin. */
 export function List<Item extends { id: string }>(props: ListProps<Item>): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Topic } from '../theme/palette';
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { Topic } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 
 const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 py-2.5';
 
@@ -41,7 +41,7 @@ function RowContent({ icon, topic, title, detail }: RowContentProps): ReactNode 
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
-  trailingIcon?: IconName;
+  trailingIcon?: IconName | null;
 }
 
 export function ListRow({
@@ -64,7 +64,7 @@ export function ListRow({
       style={tw.style(ROW_CLASSES)}
     >
       <RowContent {...content} />
-      <Icon name={trailingIcon} />
+      {trailingIcon && <Icon name={trailingIcon} />}
     </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { HexagonIcon } from './illustrations/HexagonIcon';
 import { MessageView } from './MessageView';
 import { useHasElapsed } from './useHasElapsed';
+import { useTheme } from '../theme/ThemeProvider';
 
 /** Most reads finish sooner, and a spinner that flashes for one frame looks like a fault. */
 const SPINNER_DELAY_MS = 300;

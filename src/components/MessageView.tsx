@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface MessageViewProps {
   illustration: ReactNode;

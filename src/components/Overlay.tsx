@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface OverlayProps {
   label: string;

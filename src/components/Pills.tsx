@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Topic } from '../theme/palette';
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import type { Topic } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 
 export interface Pill {
   label: string;

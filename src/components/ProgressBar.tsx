@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useTheme } from '../theme/ThemeProvider';
 
 /** `fraction` is the completed part of a long operation, from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {

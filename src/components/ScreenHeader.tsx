@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useTheme } from '../theme/ThemeProvider';
 
 /** A longer title would take more than two lines at the headline size. */
 const MAX_HEADLINE_LENGTH = 24;

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface ScrollTargets {
+  scrollIntoView: (view: View | null) => void;
   /** Returns the function that unregisters `view`. */
   registerError: (view: View) => () => void;
   /** Keeps `view` visible while the keyboard opens and its text grows. Null releases it. */
@@ -49,6 +50,7 @@ export function ScrollBody({ submitCount = 0, isInDialog, children }: ScrollBody
 
   const targets = useMemo<ScrollTargets>(
     () => ({
+      scrollIntoView,
       registerError: (view) => {
         errorViewsRef.current.add(view);
         return () => errorViewsRef.current.delete(view);

@@ -1,5 +1,5 @@
-import type { FeedingType, QueenStatus, WeatherCondition } from '../domain/types';
 import type { IconName } from './Icon';
+import type { FeedingType, QueenStatus, WeatherCondition } from '../domain/types';
 
 /** A subject has the same icon on every screen. */
 export const TOPIC_ICONS = {
@@ -18,6 +18,8 @@ export const TOPIC_ICONS = {
   notes: 'note-text-outline',
   backup: 'content-save-outline',
   restore: 'backup-restore',
+  share: 'share-variant-outline',
+  print: 'printer-outline',
   spreadsheet: 'table-arrow-right',
   delete: 'trash-can-outline',
 } satisfies Record<string, IconName>;

@@ -1,13 +1,13 @@
+import type { SqlExecutor } from './database';
+import { IS_FULL_INSPECTION, IS_MITE_SAMPLE, NEWEST_FIRST } from './historyRepository';
+import type { Row } from './statements';
+import { toTreatment } from './treatmentRepository';
 import type { RoundHive } from '../domain/apiary';
 import { groupItems } from '../domain/collections';
 import type { HiveSummary } from '../domain/hiveFlags';
 import { sortByName } from '../domain/text';
 import { TREND_VISIT_COUNT } from '../domain/trend';
 import type { CalendarDate, Treatment } from '../domain/types';
-import type { SqlExecutor } from './database';
-import { IS_FULL_INSPECTION, IS_MITE_SAMPLE, NEWEST_FIRST } from './historyRepository';
-import type { Row } from './statements';
-import { toTreatment } from './treatmentRepository';
 
 const FROM_HIVE_INSPECTIONS = `FROM inspections WHERE hiveId = hives.id AND ${IS_FULL_INSPECTION} ${NEWEST_FIRST}`;
 

@@ -1,9 +1,10 @@
+import type { SqlExecutor } from './database';
+import { selectInspections } from './inspectionRepository';
+import { findRow, getRequiredRow, type Page } from './statements';
+import { getYearRange } from '../domain/dates';
 import { CHART_VISIT_COUNT, type TrendPoint } from '../domain/trend';
 import type { Inspection, Timestamp, Weather } from '../domain/types';
 import type { MiteCount } from '../domain/varroa';
-import type { SqlExecutor } from './database';
-import { selectInspections } from './inspectionRepository';
-import { findRow, getRequiredRow } from './statements';
 
 export type MiteSample = MiteCount & Pick<Inspection, 'inspectedOn'>;
 
@@ -13,11 +14,7 @@ export const IS_MITE_SAMPLE = "status = 'complete' AND sampleSize IS NOT NULL";
 export const NEWEST_FIRST = 'ORDER BY inspectedAt DESC, rowid DESC';
 
 /** A page of complete inspections and quick visits, newest first. */
-export function listVisits(
-  sql: SqlExecutor,
-  hiveId: string,
-  page: { limit: number; offset: number },
-): Promise<Inspection[]> {
+export function listVisits(sql: SqlExecutor, hiveId: string, page: Page): Promise<Inspection[]> {
   return selectInspections(
     sql,
     `WHERE hiveId = ? AND status = 'complete' ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
@@ -92,7 +89,7 @@ export async function sumHarvestKg(
     sql,
     `SELECT total(harvestKg) AS harvestKg FROM inspections
      WHERE hiveId = ? AND harvestKg IS NOT NULL AND inspectedOn BETWEEN ? AND ?`,
-    [hiveId, `${year}-01-01`, `${year}-12-31`],
+    [hiveId, ...getYearRange(year)],
   );
   return harvestKg;
 }

@@ -1,8 +1,8 @@
+import type { SqlExecutor } from './database';
+import { getRequiredRow, insertRows, updateRow, type Row, type Table } from './statements';
 import type { NamedHive } from '../domain/apiary';
 import { createNameKey, sortByName } from '../domain/text';
 import type { CalendarDate, Hive, HiveRecord } from '../domain/types';
-import type { SqlExecutor } from './database';
-import { getRequiredRow, insertRows, updateRow, type Row, type Table } from './statements';
 
 export interface ArchivedHive extends Pick<HiveRecord, 'id' | 'name' | 'archiveReason'> {
   archivedOn: CalendarDate;

@@ -1,5 +1,3 @@
-import { groupItems } from '../domain/collections';
-import { PREFILLED_FIELDS, type Feeding, type Inspection, type Treatment } from '../domain/types';
 import type { SqlExecutor, SqlValue } from './database';
 import {
   createPlaceholders,
@@ -10,6 +8,8 @@ import {
   type Table,
 } from './statements';
 import { toTreatment } from './treatmentRepository';
+import { groupItems } from '../domain/collections';
+import { PREFILLED_FIELDS, type Feeding, type Inspection, type Treatment } from '../domain/types';
 
 interface InspectionRow extends Omit<Inspection, 'feedings' | 'treatments' | 'prefilledFields'> {
   prefilledFields: string;

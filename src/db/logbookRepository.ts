@@ -1,13 +1,11 @@
-import type { Inspection, Logbook } from '../domain/types';
 import type { SqlExecutor } from './database';
 import { insertHives, listHiveRecords } from './hiveRepository';
 import { insertInspections, selectInspections } from './inspectionRepository';
 import { getSettings, updateSettings } from './settingsRepository';
 import { getRequiredRow } from './statements';
 import { insertYards, listYards } from './yardRepository';
-
-/** Receives the completed fraction of a long operation, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
+import type { ProgressListener } from '../domain/progress';
+import type { Inspection, Logbook } from '../domain/types';
 
 const INSPECTIONS_PER_BATCH = 1000;
 

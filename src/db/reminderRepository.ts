@@ -1,7 +1,7 @@
-import type { DueDate, ScheduledReminder } from '../domain/reminderPlan';
-import type { CalendarDate } from '../domain/types';
 import type { SqlExecutor } from './database';
 import { createPlaceholders, insertRows, type Table } from './statements';
+import type { DueDate, ScheduledReminder } from '../domain/reminderPlan';
+import type { CalendarDate } from '../domain/types';
 
 const SCHEDULED_REMINDERS: Table<keyof ScheduledReminder> = {
   name: 'scheduledReminders',

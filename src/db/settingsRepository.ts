@@ -1,6 +1,6 @@
-import type { Settings } from '../domain/types';
 import type { SqlExecutor } from './database';
 import { getRequiredRow, updateRow, type Row, type Table } from './statements';
+import type { Settings } from '../domain/types';
 
 const SETTINGS_ROW_ID = 1;
 

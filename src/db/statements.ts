@@ -12,6 +12,11 @@ export interface Table<Column extends string> {
   columns: readonly Column[];
 }
 
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
 /** Keeps the widest table far below SQLite's limit of 32,766 parameters per statement. */
 const ROWS_PER_INSERT = 250;
 

@@ -1,10 +1,14 @@
+import type { SqlExecutor } from './database';
+import { getRequiredRow, type Row } from './statements';
 import { groupItems } from '../domain/collections';
 import { createNameKey } from '../domain/text';
 import type { CalendarDate, Treatment } from '../domain/types';
-import type { SqlExecutor } from './database';
-import { getRequiredRow, type Row } from './statements';
 
 const RECENT_PRODUCT_COUNT = 4;
+
+/** Excludes the few drafts, which is cheaper than looking up each treatment's inspection. */
+export const IS_SAVED_TREATMENT =
+  "inspectionId NOT IN (SELECT id FROM inspections WHERE status = 'draft')";
 
 const BELONGS_TO_HIVE =
   "inspectionId IN (SELECT id FROM inspections WHERE hiveId = ? AND status = 'complete')";
@@ -19,7 +23,7 @@ export async function listRecentProducts(sql: SqlExecutor): Promise<Treatment[]>
     `WITH ranked AS (
        SELECT id, row_number() OVER (PARTITION BY product ORDER BY startDate DESC, rowid DESC) AS rank
        FROM treatments
-       WHERE inspectionId NOT IN (SELECT id FROM inspections WHERE status = 'draft')
+       WHERE ${IS_SAVED_TREATMENT}
      )
      SELECT * FROM treatments WHERE id IN (SELECT id FROM ranked WHERE rank = 1)
      ORDER BY startDate DESC, rowid DESC`,

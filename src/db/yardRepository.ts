@@ -1,7 +1,7 @@
-import { createNameKey, sortByName } from '../domain/text';
-import type { Yard } from '../domain/types';
 import type { SqlExecutor } from './database';
 import { findRow, insertRows, updateRow, type Table } from './statements';
+import { createNameKey, sortByName } from '../domain/text';
+import type { Yard } from '../domain/types';
 
 const YARDS: Table<keyof Yard | 'nameKey'> = { name: 'yards', columns: ['id', 'name', 'nameKey'] };
 

@@ -17,6 +17,8 @@ export interface FlaggedHive extends HiveSummary {
 export type NamedHive = Pick<Hive, 'id' | 'name' | 'yardId' | 'yardName'>;
 
 export interface YardGroup<Member> {
+  /** A list key. */
+  id: string;
   /** Null for the hives that belong to no yard. */
   yardId: string | null;
   name: string;
@@ -57,6 +59,7 @@ export function groupByYard<Member extends NamedHive>(
   hives: readonly Member[],
 ): YardGroup<Member>[] {
   const groups = [...groupItems(hives, ({ yardId }) => yardId)].map(([yardId, members]) => ({
+    id: `yard:${yardId}`,
     yardId,
     name: members[0]?.yardName ?? NO_YARD,
     hives: members,

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { CalendarDate } from './types';
+import type { CalendarDate, Timestamp } from './types';
 
 export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });
@@ -27,4 +27,14 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 
 export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
+}
+
+export function compareTimestamps(left: Timestamp, right: Timestamp): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** The first and last date of `year`, or of all time when `year` is null. */
+export function getYearRange(year: number | null): [CalendarDate, CalendarDate] {
+  return [`${year ?? '0000'}-01-01`, `${year ?? '9999'}-12-31`];
 }

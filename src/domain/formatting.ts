@@ -19,7 +19,7 @@ const oneDecimalFormat = new Intl.NumberFormat(undefined, {
   ...NUMBER_OPTIONS,
   minimumFractionDigits: 1,
 });
-const countFormat = new Intl.NumberFormat(undefined, { ...NUMBER_OPTIONS, useGrouping: true });
+const groupedFormat = new Intl.NumberFormat(undefined, { ...NUMBER_OPTIONS, useGrouping: true });
 
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -87,8 +87,12 @@ export function pluralizeNoun(count: number | null, noun: string): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
+export function formatGroupedNumber(value: number): string {
+  return groupedFormat.format(value);
+}
+
 export function formatCount(count: number, noun: string): string {
-  return `${countFormat.format(count)} ${pluralizeNoun(count, noun)}`;
+  return `${formatGroupedNumber(count)} ${pluralizeNoun(count, noun)}`;
 }
 
 /** Joins the non-empty parts of a one-line summary. */

@@ -62,18 +62,6 @@ export function validateInspection(inspection: Inspection): InspectionErrors {
   return errors;
 }
 
-export function validateQuickVisitEntries(visit: Inspection): string | undefined {
-  const hasEntry =
-    visit.feedings.length > 0 ||
-    visit.treatments.length > 0 ||
-    visit.notes.trim() !== '' ||
-    visit.harvestKg !== null ||
-    requiresMiteCount(visit.varroaMethod);
-  return hasEntry
-    ? undefined
-    : 'Add something to record, such as a feeding, a treatment or a note.';
-}
-
 export function validateInspectionDate(
   date: CalendarDate,
   today: CalendarDate,

@@ -16,10 +16,13 @@ import type {
 
 export const NOT_RECORDED = 'Not recorded';
 export const NO_END_DATE = 'No end date';
+export const ALL_TIME = 'All time';
 export const NO_YARD = 'No yard';
+export const WITHDRAWAL_PERIOD = 'Withdrawal period';
+export const INFESTATION_RATE = 'Infestation rate';
 
 export const INSPECTION_FIELD_LABELS = {
-  queenStatus: 'Queen',
+  queenStatus: 'Queen status',
   queenCells: 'Queen cells',
   broodPattern: 'Brood pattern',
   broodFrames: 'Brood frames',
@@ -131,4 +134,10 @@ export const APPEARANCE_LABELS: Record<Appearance, string> = {
   system: 'System',
   light: 'Light',
   dark: 'Dark',
+};
+
+export const CHART_TITLES = {
+  strength: 'Colony strength',
+  honey: 'Honey stores',
+  mites: 'Mite rate',
 };

@@ -38,3 +38,5 @@ export const TEXT_LIMITS = {
   batchNumber: 40,
   supplier: 120,
 };
+
+export const DATE_LIMITS = { min: '1970-01-01', max: '2099-12-31' };

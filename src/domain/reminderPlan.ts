@@ -1,4 +1,4 @@
-import { toLocalInstant } from './dates';
+import { compareTimestamps, toLocalInstant } from './dates';
 import type { CalendarDate, Settings, Timestamp } from './types';
 
 /** iOS keeps only 64 pending notifications per app. */
@@ -52,7 +52,7 @@ export function planReminders(
   }));
   const upcoming = reminders
     .filter(({ fireAt }) => fireAt > currentTime)
-    .sort((left, right) => Date.parse(left.fireAt) - Date.parse(right.fireAt))
+    .sort((left, right) => compareTimestamps(left.fireAt, right.fireAt))
     .slice(0, MAX_PENDING_REMINDERS);
 
   const scheduledTimes = new Map(scheduled.map(({ reminderId, fireAt }) => [reminderId, fireAt]));

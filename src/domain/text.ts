@@ -35,11 +35,11 @@ export function validateText(text: string, maxLength: number): string | undefine
 export function validateName(
   name: string,
   subject: 'hive' | 'yard',
-  namesInUse: readonly string[] = [],
+  others: readonly { name: string }[] = [],
 ): string | undefined {
   const nameKey = createNameKey(name);
   if (nameKey === '') return `Enter a name for the ${subject}.`;
-  const duplicateName = namesInUse.find((nameInUse) => createNameKey(nameInUse) === nameKey);
-  if (duplicateName !== undefined) return `You already have a ${subject} called ${duplicateName}.`;
+  const duplicate = others.find((other) => createNameKey(other.name) === nameKey);
+  if (duplicate) return `You already have a ${subject} called ${duplicate.name}.`;
   return validateText(name, TEXT_LIMITS.name);
 }

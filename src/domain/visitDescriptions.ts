@@ -2,13 +2,14 @@ import { formatCount, formatNumber, formatPercent, joinDetails } from './formatt
 import {
   BROOD_PATTERN_LABELS,
   INSPECTION_KIND_LABELS,
+  POLLEN_LEVEL_LABELS,
   QUEEN_STATUS_SUMMARIES,
   TEMPERAMENT_LABELS,
   WEATHER_CONDITION_LABELS,
   WIND_LEVEL_LABELS,
 } from './labels';
 import { formatTemperature } from './temperature';
-import type { BroodPattern, Inspection, TemperatureUnit, Weather } from './types';
+import type { BroodPattern, Inspection, PollenLevel, TemperatureUnit, Weather } from './types';
 import { calculateInfestationRate, isRateHigh, requiresMiteCount, type MiteCount } from './varroa';
 
 export function describeBroodPattern(pattern: BroodPattern): string {
@@ -55,4 +56,8 @@ export function describeWeather(
 
 export function formatKilograms(massKg: number): string {
   return `${formatNumber(massKg)} kg`;
+}
+
+export function describePollen(level: PollenLevel): string {
+  return level === 'none' ? 'No pollen' : `Pollen ${POLLEN_LEVEL_LABELS[level].toLowerCase()}`;
 }

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
-import type { SqlConnection } from '../db/database';
-import type { Appearance } from '../domain/types';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileAccess } from './fileAccess';
 import type { ReminderScheduler } from './reminderScheduler';
+import type { SqlConnection } from '../db/database';
+import type { Appearance } from '../domain/types';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface AppDependencies {

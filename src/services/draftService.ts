@@ -1,5 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 
+import { createId } from './ids';
+import type { ServiceContext } from './serviceContext';
 import type { SqlExecutor } from '../db/database';
 import { findYardWeather } from '../db/historyRepository';
 import {
@@ -8,10 +10,8 @@ import {
   insertInspections,
   updateInspection,
 } from '../db/inspectionRepository';
-import { createInspection, prefillWeather } from '../domain/inspection';
+import { createInspection, prefillWeather, setInspectedAt } from '../domain/inspection';
 import type { HiveRecord, Inspection } from '../domain/types';
-import { createId } from './ids';
-import type { ServiceContext } from './serviceContext';
 
 const WEATHER_REUSE_HOURS = 3;
 
@@ -54,4 +54,9 @@ export function createDraftWriter(
 
 export function discardDraft({ database }: ServiceContext, draftId: string): Promise<void> {
   return database.runInTransaction((sql) => deleteInspectionRow(sql, draftId, 'draft'));
+}
+
+export function moveDraftToNow(context: ServiceContext, draft: Inspection): Promise<void> {
+  const writeDraft = createDraftWriter(context, { isStored: true });
+  return writeDraft(setInspectedAt(draft, context.getCurrentTime()));
 }

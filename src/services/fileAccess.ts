@@ -5,9 +5,8 @@ export interface TextFile {
 }
 
 export interface PickedFile {
-  /** Null when the file provider does not report a size. */
-  sizeBytes: number | null;
-  /** Decodes the file as UTF-8, without a byte order mark. */
+  sizeBytes: number;
+  /** Drops a byte order mark, and rejects when the file is not valid UTF-8. */
   readText(): Promise<string>;
 }
 
@@ -36,4 +35,9 @@ export interface FileAccess {
    * Resolves to a function that moves it back, replacing whatever was created in the meantime.
    */
   quarantineDatabase(): Promise<() => Promise<void>>;
+}
+
+/** Throws on another encoding, which would otherwise turn accented letters into U+FFFD. */
+export function decodeUtf8(bytes: Uint8Array | ArrayBuffer): string {
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 }

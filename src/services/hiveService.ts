@@ -1,3 +1,5 @@
+import { createId } from './ids';
+import type { ServiceContext } from './serviceContext';
 import type { SqlExecutor } from '../db/database';
 import { deleteHiveRow, insertHives, updateHive } from '../db/hiveRepository';
 import { disableTreatmentReminders } from '../db/treatmentRepository';
@@ -8,17 +10,9 @@ import {
   updateYardName,
 } from '../db/yardRepository';
 import { toCalendarDate } from '../domain/dates';
+import type { HiveInput } from '../domain/hiveInput';
+import { createNameKey } from '../domain/text';
 import type { ArchiveReason, CalendarDate, HiveRecord } from '../domain/types';
-import { createId } from './ids';
-import type { ServiceContext } from './serviceContext';
-
-export interface HiveInput {
-  name: string;
-  note: string;
-  /** A name that no yard has creates that yard. */
-  yardName: string | null;
-  queenYear: number | null;
-}
 
 async function findOrCreateYardId(sql: SqlExecutor, name: string): Promise<string> {
   const existingYard = await findYardByName(sql, name);
@@ -35,7 +29,7 @@ async function resolveHiveInput(
   return {
     name: name.trim(),
     note: note.trim() || null,
-    yardId: yardName === null ? null : await findOrCreateYardId(sql, yardName),
+    yardId: createNameKey(yardName) === '' ? null : await findOrCreateYardId(sql, yardName),
     queenYear,
   };
 }

@@ -1,3 +1,5 @@
+import { createId } from './ids';
+import type { ServiceContext } from './serviceContext';
 import type { SqlExecutor } from '../db/database';
 import { isLatestInspection } from '../db/historyRepository';
 import { getHive, updateHive } from '../db/hiveRepository';
@@ -13,8 +15,6 @@ import { toCompleteInspection } from '../domain/inspection';
 import { calculateNextCheck } from '../domain/nextCheck';
 import { hasFutureEndDate } from '../domain/treatment';
 import type { Inspection, ReminderDays } from '../domain/types';
-import { createId } from './ids';
-import type { ServiceContext } from './serviceContext';
 
 /** Permission is requested only by a save that asks for a reminder. */
 function startReminderSync(

@@ -1,3 +1,4 @@
+import type { NotificationPermission, ReminderScheduler } from './reminderScheduler';
 import type { Database } from '../db/database';
 import {
   deleteScheduledReminders,
@@ -9,7 +10,6 @@ import { createSerialQueue } from '../db/serialQueue';
 import { getSettings } from '../db/settingsRepository';
 import { addCalendarDays, toCalendarDate } from '../domain/dates';
 import { planReminders, type Reminder } from '../domain/reminderPlan';
-import type { NotificationPermission, ReminderScheduler } from './reminderScheduler';
 
 export interface AlertStatus {
   /** Null until the first sync has read it. */

@@ -1,7 +1,8 @@
+import type { AppDependencies } from './appDependencies';
+import type { FileAccess } from './fileAccess';
+import { createReminderService, type ReminderService } from './reminderService';
 import type { Database } from '../db/database';
 import { initializeDatabase } from '../db/initializeDatabase';
-import type { AppDependencies } from './appDependencies';
-import { createReminderService, type ReminderService } from './reminderService';
 
 /**
  * The first parameter of every service. A service resolves when its transaction has committed and
@@ -10,22 +11,24 @@ import { createReminderService, type ReminderService } from './reminderService';
 export interface ServiceContext {
   database: Database;
   reminders: ReminderService;
+  fileAccess: FileAccess;
   getCurrentTime: () => Date;
 }
 
 type ServiceDependencies = Pick<
   AppDependencies,
-  'openDatabase' | 'reminderScheduler' | 'getCurrentTime'
+  'openDatabase' | 'reminderScheduler' | 'fileAccess' | 'getCurrentTime'
 >;
 
 export async function openServiceContext(
-  { openDatabase, reminderScheduler, getCurrentTime }: ServiceDependencies,
+  { openDatabase, reminderScheduler, fileAccess, getCurrentTime }: ServiceDependencies,
   onDatabaseDamaged?: () => void,
 ): Promise<ServiceContext> {
   const database = await initializeDatabase(await openDatabase(), onDatabaseDamaged);
   return {
     database,
     reminders: createReminderService(database, reminderScheduler, getCurrentTime),
+    fileAccess,
     getCurrentTime,
   };
 }

@@ -1,6 +1,6 @@
+import type { ServiceContext } from './serviceContext';
 import { updateSettings } from '../db/settingsRepository';
 import type { Settings } from '../domain/types';
-import type { ServiceContext } from './serviceContext';
 
 export async function saveSettings(
   { database, reminders }: ServiceContext,

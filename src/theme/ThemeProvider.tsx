@@ -2,8 +2,8 @@ import { createContext, use, useEffect, useMemo, useState, type ReactNode } from
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import { create, type TailwindFn } from 'twrnc';
 
-import type { Appearance } from '../domain/types';
 import { PALETTES, type ColorScheme, type Palette } from './palette';
+import type { Appearance } from '../domain/types';
 
 interface Theme {
   colorScheme: ColorScheme;

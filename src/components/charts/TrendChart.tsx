@@ -8,7 +8,7 @@ import {
   scaleToY,
   type AxisTicks,
 } from '../../domain/chartGeometry';
-import { formatNumber } from '../../domain/formatting';
+import { formatNumber, joinDetails } from '../../domain/formatting';
 import type { Topic } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TEXT_STYLES } from '../../theme/typography';
@@ -16,13 +16,20 @@ import { Text } from '../Text';
 import { useHorizontalGesture } from '../useHorizontalGesture';
 
 const HEIGHT = 100;
-const AXIS_WIDTH = 30;
+export const AXIS_WIDTH = 30;
 /** Leaves room for the largest point at each edge. */
 const PLOT_INSET = 9;
 /** Screen and card padding, for a first frame that is drawn before layout has been measured. */
 const ESTIMATED_MARGIN = 66;
 
-interface TrendChartProps {
+export interface ChartSelection {
+  selectedIndex: number;
+  /** The date of the selected visit, once the user has touched a chart. */
+  touchedDate?: string;
+  onSelectIndex: (index: number) => void;
+}
+
+interface TrendChartProps extends ChartSelection {
   title: string;
   topic: Topic;
   /** Oldest first. */
@@ -32,8 +39,6 @@ interface TrendChartProps {
   /** Follows the selected value in the heading. */
   unit: string;
   threshold?: number;
-  selectedIndex: number;
-  onSelectIndex: (index: number) => void;
 }
 
 export function TrendChart({
@@ -45,6 +50,7 @@ export function TrendChart({
   unit,
   threshold,
   selectedIndex,
+  touchedDate,
   onSelectIndex,
 }: TrendChartProps): ReactNode {
   const { tw, colors } = useTheme();
@@ -75,7 +81,7 @@ export function TrendChart({
             {valueLabels[selectedIndex]}
           </Text>
           <Text variant="caption" color="textMuted">
-            {unit}
+            {joinDetails([unit, touchedDate])}
           </Text>
         </View>
       </View>
@@ -119,6 +125,12 @@ export function TrendChart({
               strokeWidth={3}
               strokeLinejoin="round"
             />
+            {touchedDate !== undefined && (
+              <Path
+                d={`M${points[selectedIndex]?.x} ${area.top}V${area.bottom}`}
+                stroke={colors.outline}
+              />
+            )}
             {points.map(({ x, y }, index) => (
               <Circle
                 key={index}
@@ -134,44 +146,6 @@ export function TrendChart({
           </Svg>
         </View>
       </View>
-    </View>
-  );
-}
-
-/** The first, middle and last of `labels`, under the points of the charts above. */
-export function ChartDates({ labels }: { labels: readonly string[] }): ReactNode {
-  const { tw, isNarrow } = useTheme();
-  const lastIndex = labels.length - 1;
-  const middleIndex = Math.floor(lastIndex / 2);
-  const hasMiddleLabel = lastIndex > 1 && lastIndex !== 3 && !isNarrow;
-  const renderLabel = (index: number): ReactNode => (
-    <Text
-      variant="compact"
-      color="textMuted"
-      classes={index > 0 && index === lastIndex ? 'shrink text-right' : 'shrink'}
-    >
-      {labels[index]}
-    </Text>
-  );
-  return (
-    <View
-      style={[
-        tw.style('flex-row gap-3', lastIndex === 0 ? 'justify-center' : 'justify-between'),
-        { marginLeft: AXIS_WIDTH },
-      ]}
-    >
-      {renderLabel(0)}
-      {hasMiddleLabel && (
-        <View
-          style={[
-            tw`absolute -ml-12 w-24 items-center`,
-            { left: `${(middleIndex / lastIndex) * 100}%` },
-          ]}
-        >
-          {renderLabel(middleIndex)}
-        </View>
-      )}
-      {lastIndex > 0 && renderLabel(lastIndex)}
     </View>
   );
 }

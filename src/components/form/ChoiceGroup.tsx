@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { useTheme } from '../../theme/ThemeProvider';
-import { DOUBLE_TAP_MS } from '../../theme/timing';
 import { Choice, type ChoiceContent, type ChoiceVariant } from './Choice';
 import { Field } from './Field';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DOUBLE_TAP_MS } from '../../theme/timing';
 
 export interface ChoiceOption<Value> extends ChoiceContent {
   value: Value;

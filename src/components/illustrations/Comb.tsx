@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { createHexagonPath, HEXAGON_APOTHEM } from './hexagon';
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createHexagonPath, HEXAGON_APOTHEM } from './hexagon';
 
 /** The distance between cells, relative to cells that touch. */
 const CELL_SPACING = 1.2;

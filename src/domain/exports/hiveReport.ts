@@ -1,0 +1,131 @@
+import { describeArchiving } from '../archive';
+import { calculateZeroBasedTicks, STRENGTH_TICKS } from '../chartGeometry';
+import { describeFeeding } from '../feeding';
+import { formatFieldValue } from '../fieldValues';
+import { formatCount, formatDate } from '../formatting';
+import {
+  ALL_TIME,
+  CHART_TITLES,
+  INSPECTION_FIELD_LABELS,
+  INSPECTION_KIND_LABELS,
+  QUEEN_STATUS_SUMMARIES,
+} from '../labels';
+import { getMarkingColor } from '../queen';
+import { formatTreatmentPeriod } from '../treatment';
+import type { CalendarDate, Hive, Inspection, Settings } from '../types';
+import {
+  describeMiteCount,
+  describePollen,
+  describeWeather,
+  formatKilograms,
+} from '../visitDescriptions';
+import { renderHtml, type HtmlValue } from './html';
+import { renderChart } from './printChart';
+import { renderDocument, renderLines, renderTable, type PrintColumn } from './printLayout';
+
+interface HiveReport {
+  hive: Hive;
+  /** Oldest first. */
+  visits: Inspection[];
+  /** Null for all time. */
+  year: number | null;
+  settings: Settings;
+  today: CalendarDate;
+}
+
+type Line = string | null | false;
+
+function formatFrames(frameCount: number | null): Line {
+  return frameCount !== null && formatCount(frameCount, 'frame');
+}
+
+function listCareLines({ feedings, treatments, harvestKg, inspectedOn }: Inspection): Line[] {
+  return [
+    ...feedings.map(describeFeeding),
+    ...treatments.map((treatment) =>
+      [treatment.product, treatment.dose, formatTreatmentPeriod(treatment, inspectedOn)]
+        .filter(Boolean)
+        .join(', '),
+    ),
+    harvestKg !== null && `Harvest ${formatKilograms(harvestKg)}`,
+  ];
+}
+
+function createColumn(
+  header: string,
+  widthPercent: number,
+  listLines: (visit: Inspection) => Line[],
+): PrintColumn<Inspection> {
+  return { header, widthPercent, renderCell: (visit) => renderLines(listLines(visit)) };
+}
+
+function createColumns({ tempUnit, miteThreshold }: Settings): PrintColumn<Inspection>[] {
+  return [
+    createColumn('Date', 12.5, ({ inspectedOn }) => [formatDate(inspectedOn, null)]),
+    createColumn('Queen', 12, ({ queenStatus, queenCells }) => [
+      queenStatus ? QUEEN_STATUS_SUMMARIES[queenStatus] : INSPECTION_KIND_LABELS.quick,
+      queenCells !== null && queenCells > 0 && formatCount(queenCells, 'cell'),
+    ]),
+    createColumn('Brood', 10.5, (visit) => [
+      formatFieldValue(visit, 'broodPattern', tempUnit),
+      formatFrames(visit.broodFrames),
+    ]),
+    createColumn('Honey and pollen', 11, ({ honeyFrames, pollenLevel }) => [
+      formatFrames(honeyFrames),
+      pollenLevel && describePollen(pollenLevel),
+    ]),
+    createColumn('Strength and bees', 10.5, ({ strength, beeFrames }) => [
+      strength !== null && `${strength} of 10`,
+      formatFrames(beeFrames),
+    ]),
+    createColumn('Varroa', 12.5, (visit) => {
+      const mites = describeMiteCount(visit, miteThreshold);
+      return mites ? [mites.text, formatFieldValue(visit, 'varroaMethod', tempUnit)] : [];
+    }),
+    createColumn('Temperament and weather', 14, (visit) => [
+      formatFieldValue(visit, 'temperament', tempUnit),
+      describeWeather(visit, tempUnit),
+    ]),
+    createColumn('Feeding, treatment and harvest', 17, listCareLines),
+  ];
+}
+
+function renderCharts(visits: Inspection[]): HtmlValue {
+  const inspections = visits.filter(({ kind }) => kind === 'full');
+  if (inspections.length === 0) return null;
+  const dateLabels = inspections.map(({ inspectedOn }) => formatDate(inspectedOn, null));
+  const strengthValues = inspections.flatMap(({ strength }) => strength ?? []);
+  const honeyValues = inspections.flatMap(({ honeyFrames }) => honeyFrames ?? []);
+  const charts = [
+    { title: `${CHART_TITLES.strength} (1–10)`, values: strengthValues, ticks: STRENGTH_TICKS },
+    {
+      title: `${CHART_TITLES.honey} (frames)`,
+      values: honeyValues,
+      ticks: calculateZeroBasedTicks(honeyValues),
+    },
+  ];
+  return renderHtml`<div class="charts">${charts.map((chart) => renderChart({ ...chart, dateLabels }))}</div>`;
+}
+
+export function renderHiveReport({ hive, visits, year, settings, today }: HiveReport): string {
+  const harvestKg = visits.reduce((total, visit) => total + (visit.harvestKg ?? 0), 0);
+  return renderDocument({
+    category: 'Hive record',
+    title: hive.name,
+    today,
+    facts: {
+      Period: year === null ? ALL_TIME : String(year),
+      Visits: String(visits.length),
+      Yard: hive.yardName,
+      Queen:
+        hive.queenYear === null ? null : `${hive.queenYear} (${getMarkingColor(hive.queenYear)})`,
+      [INSPECTION_FIELD_LABELS.harvestKg]: harvestKg > 0 ? formatKilograms(harvestKg) : null,
+      Archived: hive.archivedOn && describeArchiving(hive, null),
+      Note: hive.note,
+    },
+    body: [
+      renderCharts(visits),
+      renderTable(createColumns(settings), visits, ({ notes }) => notes),
+    ],
+  });
+}

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useForegroundListener(listener: () => void): void {
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') notifyListener();
+    });
+    return () => subscription.remove();
+  }, []);
+}

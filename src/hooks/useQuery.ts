@@ -1,0 +1,55 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+
+import { useServices } from '../context/DependencyContext';
+import type { SqlOperation } from '../db/database';
+
+export interface QueryResult<Data> {
+  /** Undefined until the first result arrives, and after a failure. */
+  data: Data | undefined;
+  hasFailed: boolean;
+  reload: () => void;
+  setData: Dispatch<SetStateAction<Data | undefined>>;
+}
+
+function useManualQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
+  const { database } = useServices();
+  const [data, setData] = useState<Data>();
+  const [hasFailed, setHasFailed] = useState(false);
+  // The database runs queries in call order, so a stale result cannot overwrite a newer one.
+  const reload = useCallback(() => {
+    database.runQuery(query).then(
+      (result) => {
+        setData(result);
+        setHasFailed(false);
+      },
+      () => {
+        setData(undefined);
+        setHasFailed(true);
+      },
+    );
+  }, [database, query]);
+  return { data, hasFailed, reload, setData };
+}
+
+/** Runs `query`, which must be memoised, when it changes and whenever the screen gains focus. */
+export function useQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
+  const result = useManualQuery(query);
+  useFocusEffect(result.reload);
+  return result;
+}
+
+/** Runs `query` once, for a form: a later result or failure must not replace what was entered. */
+export function useInitialQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
+  const result = useManualQuery(query);
+  const initialReloadRef = useRef(result.reload);
+  useEffect(() => initialReloadRef.current(), []);
+  return result;
+}
