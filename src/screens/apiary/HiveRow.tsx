@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { StrengthBadge } from '../../components/illustrations/StrengthBadge';
+import { Pills, type Pill } from '../../components/Pills';
+import { Text } from '../../components/Text';
+import { QUEEN_STATUS_ICONS, TOPIC_ICONS } from '../../components/topicIcons';
+import { Touchable } from '../../components/Touchable';
+import { useToday } from '../../context/TodayProvider';
+import type { FlaggedHive } from '../../domain/apiary';
+import { formatDate } from '../../domain/formatting';
+import type { HiveFlag } from '../../domain/hiveFlags';
+import { getDueStatus } from '../../domain/nextCheck';
+import type { CalendarDate } from '../../domain/types';
+import type { AppNavigation } from '../../navigation/routes';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const FLAG_STYLES: Record<HiveFlag['kind'], Omit<Pill, 'label'>> = {
+  queenless: { topic: 'danger', icon: QUEEN_STATUS_ICONS.queenless },
+  queenNotFound: { topic: 'brood', icon: QUEEN_STATUS_ICONS.notFound },
+  queenCells: { topic: 'brood', icon: TOPIC_ICONS.queen },
+  highMites: { topic: 'danger', icon: TOPIC_ICONS.warning },
+  declining: { topic: 'danger', icon: 'trending-down' },
+  treatment: { topic: 'info', icon: TOPIC_ICONS.treatment },
+};
+
+function describeLastInspection(inspectedOn: CalendarDate | null, today: CalendarDate): string {
+  if (inspectedOn === null) return 'No inspections';
+  return `Inspected ${inspectedOn === today ? 'today' : formatDate(inspectedOn, today)}`;
+}
+
+function describeDueDate(
+  nextCheckAt: CalendarDate,
+  today: CalendarDate,
+): { text: string; isOverdue: boolean } {
+  const status = getDueStatus(nextCheckAt, today);
+  const date = formatDate(nextCheckAt, today);
+  const texts = {
+    overdue: `Overdue since ${date}`,
+    dueToday: 'Due today',
+    upcoming: `Next check ${date}`,
+  };
+  return { text: texts[status], isOverdue: status === 'overdue' };
+}
+
+interface HiveRowProps {
+  hive: FlaggedHive;
+  onInspect: (hiveId: string) => void;
+}
+
+function InspectButton({ hive: { id, name, hasDraft }, onInspect }: HiveRowProps): ReactNode {
+  const { tw, isStacked } = useTheme();
+  const label = hasDraft ? 'Resume' : 'Inspect';
+  const color = hasDraft ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      label={`${label} ${name}`}
+      onPress={() => onInspect(id)}
+      style={tw.style(
+        'items-center justify-center rounded-choice',
+        isStacked ? 'mx-3 mb-3 flex-row gap-2' : 'absolute right-3 top-3 min-h-16 min-w-17 px-1',
+        hasDraft ? 'bg-primary' : 'bg-surfaceRaised',
+      )}
+    >
+      <Icon name={hasDraft ? TOPIC_ICONS.draft : TOPIC_ICONS.inspect} color={color} />
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps): ReactNode {
+  const { tw, isNarrow, isStacked } = useTheme();
+  const navigation = useNavigation<AppNavigation>();
+  const today = useToday();
+  const lastInspection = describeLastInspection(hive.lastInspectedOn, today);
+  const dueDate = hive.nextCheckAt === null ? null : describeDueDate(hive.nextCheckAt, today);
+  const dueColor = dueDate?.isOverdue ? 'danger' : 'text';
+  const spokenParts = [
+    hive.name,
+    lastInspection,
+    dueDate?.text,
+    hive.strength !== null && `Strength ${hive.strength}`,
+    ...hive.flags.map(({ label }) => label),
+  ];
+
+  function openHive(): void {
+    Keyboard.dismiss();
+    navigation.navigate('HiveDetail', { hiveId: hive.id });
+  }
+
+  return (
+    <View style={tw`mb-2 rounded-card border border-divider bg-surface`}>
+      <Touchable
+        label={spokenParts.filter(Boolean).join(', ')}
+        onPress={openHive}
+        style={tw`gap-2 p-3`}
+      >
+        <View
+          style={tw.style(
+            'min-h-16 flex-row items-center',
+            isNarrow ? 'gap-1.5' : 'gap-2.5',
+            !isStacked && 'pr-19',
+          )}
+        >
+          <StrengthBadge strength={hive.strength} />
+          <View style={tw`flex-1`}>
+            <Text variant="title">{hive.name}</Text>
+            <Text variant="caption" color="textMuted">
+              {lastInspection}
+            </Text>
+            {dueDate && (
+              <View style={tw`flex-row items-center gap-1`}>
+                {!isNarrow && (
+                  <Icon
+                    name={dueDate.isOverdue ? 'alert-circle' : 'bell-outline'}
+                    size={16}
+                    color={dueColor}
+                  />
+                )}
+                <Text variant="captionStrong" color={dueColor} classes="shrink">
+                  {dueDate.text}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+        {hive.flags.length > 0 && (
+          <View style={!isNarrow && tw`pl-17.5`}>
+            <Pills pills={hive.flags.map(({ kind, label }) => ({ label, ...FLAG_STYLES[kind] }))} />
+          </View>
+        )}
+      </Touchable>
+      <InspectButton hive={hive} onInspect={onInspect} />
+    </View>
+  );
+});
