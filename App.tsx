@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppTheme } from './src/context/AppTheme';
 import { DependencyContext, ServicesContext } from './src/context/DependencyContext';
 import { SettingsProvider } from './src/context/SettingsProvider';
+import { ToastProvider } from './src/context/ToastProvider';
 import { TodayProvider } from './src/context/TodayProvider';
 import { useStartup } from './src/hooks/useStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -28,7 +29,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
             <ServicesContext value={state.services}>
               <SettingsProvider initialSettings={state.settings}>
                 <RenderErrorBoundary>
-                  <RootNavigator />
+                  <ToastProvider>
+                    <RootNavigator />
+                  </ToastProvider>
                 </RenderErrorBoundary>
               </SettingsProvider>
             </ServicesContext>

@@ -1,3 +1,4 @@
+import { previewOptions } from './previewOptions';
 import { FakeReminderScheduler } from './standIns/FakeReminderScheduler';
 import type { SqlConnection } from '../src/db/database';
 import type { NotificationPermission } from '../src/services/reminderScheduler';
@@ -30,7 +31,11 @@ export function createPreviewDevice(): PreviewDevice {
   ) as Partial<StoredDeviceState>;
   const scheduler = new FakeReminderScheduler(() => Date.now());
   scheduler.advanceClock(storedState.clockOffsetMs ?? 0);
-  scheduler.setPermission(storedState.permission ?? 'undetermined');
+  const storedPermission = storedState.permission ?? 'undetermined';
+  // The keeper of a scenario's hives would have answered the prompt long ago.
+  scheduler.setPermission(
+    previewOptions.scenario && storedPermission === 'undetermined' ? 'granted' : storedPermission,
+  );
   scheduler.subscribeToChanges(() => {
     const { clockOffsetMs, permission } = scheduler;
     localStorage.setItem(STORAGE_KEY, JSON.stringify({ clockOffsetMs, permission }));

@@ -6,7 +6,7 @@ const FILLER =
   ' by the Königsberger lime trees, west of the old mill pond and the long hawthorn hedge.';
 
 function padText(text: string, length: number): string {
-  return `${text.padEnd(length - 1, FILLER)}…`;
+  return `${text.padEnd(length - 1, FILLER)}s`;
 }
 
 /** The sample scenario with every text at its maximum length. */

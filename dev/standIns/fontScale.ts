@@ -5,7 +5,7 @@ export function applyFontScale(fontScale: number): void {
   if (fontScale === 1) return;
   const rules = Object.entries(TEXT_STYLES).map(([variant, { fontSize, lineHeight }]) => {
     const scale = Math.min(fontScale, getMaxFontScale(variant as TextVariant));
-    return `[style*="Onest"][style*="font-size: ${fontSize}px"] {
+    return `:not(text)[style*="Onest"][style*="font-size: ${fontSize}px"] {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;

@@ -58,9 +58,13 @@ export function Banner({
         <Touchable
           label={action.label}
           onPress={() => action.onPress()}
-          style={tw.style('justify-center', !isStacked && 'max-w-20', onDismiss && '-mr-3')}
+          style={tw.style('justify-center', onDismiss && '-mr-3')}
         >
-          <Text variant="label" color={topic} classes="text-center underline">
+          <Text
+            variant={detail ? 'captionStrong' : 'label'}
+            color={topic}
+            classes="text-center underline"
+          >
             {action.label}
           </Text>
         </Touchable>

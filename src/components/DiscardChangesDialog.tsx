@@ -16,7 +16,7 @@ export function DiscardChangesDialog({
     <Dialog
       icon="pencil-off-outline"
       title="Discard changes?"
-      message="What you entered here hasn't been saved."
+      message="What you entered isn't saved yet."
       onDismiss={onDismiss}
     >
       <Button label="Keep editing" size="footer" onPress={onDismiss} />

@@ -25,11 +25,11 @@ export function ScreenHeader({
   isTitleSmall,
   action,
 }: ScreenHeaderProps): ReactNode {
-  const { tw, isNarrow } = useTheme();
+  const { tw, isNarrow, isStacked } = useTheme();
   const isLong = title.length > MAX_HEADLINE_LENGTH;
   const shortTitleVariant = isTitleSmall || isNarrow ? 'title' : 'headline';
   return (
-    <View style={tw`flex-row items-center gap-1 px-1 pb-1`}>
+    <View style={tw`flex-row items-center gap-1 px-1 pb-2`}>
       <IconButton
         icon={isForm ? 'close' : 'arrow-left'}
         label={isForm ? 'Close' : 'Go back'}
@@ -38,7 +38,7 @@ export function ScreenHeader({
       <Text
         role="heading"
         variant={isLong ? 'label' : shortTitleVariant}
-        numberOfLines={2}
+        numberOfLines={isStacked ? 2 : 3}
         classes="flex-1"
       >
         {title}

@@ -21,6 +21,8 @@ const oneDecimalFormat = new Intl.NumberFormat(undefined, {
 });
 const groupedFormat = new Intl.NumberFormat(undefined, { ...NUMBER_OPTIONS, useGrouping: true });
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
 /**
@@ -58,10 +60,11 @@ export function formatDateOrToday(
 }
 
 export function formatTimeOfDay(hour: number, minute: number): string {
-  return formatUtcFields(Date.UTC(2000, 0, 1, hour, minute), {
+  const time = formatUtcFields(Date.UTC(2000, 0, 1, hour, minute), {
     hour: 'numeric',
     minute: '2-digit',
   });
+  return time.replace(/\s/g, NO_BREAK_SPACE);
 }
 
 export function formatTime(timestamp: Timestamp): string {

@@ -52,7 +52,7 @@ export function calculateTrend(points: readonly TrendPoint[]): Trend | null {
 }
 
 function formatChange(change: number): string {
-  if (change === 0) return 'level';
+  if (change === 0) return 'unchanged';
   return change > 0 ? `+${formatNumber(change)}` : formatNumber(change);
 }
 

@@ -14,7 +14,9 @@ const VARIANT_CLASSES = {
   /** A small card with no check mark. */
   tile: 'items-center justify-center gap-0.5 py-2',
   /** A tonal tile for use on a card or dialog. */
-  chip: 'items-center justify-center px-2 py-1',
+  chip: 'items-center justify-center px-1 py-1',
+  /** A chip that holds a number. */
+  figure: 'items-center justify-center py-1',
 };
 
 export type ChoiceVariant = keyof typeof VARIANT_CLASSES;
@@ -48,7 +50,9 @@ export function Choice({
   const { tw } = useTheme();
   const isRow = variant === 'row';
   const textClasses = isRow ? undefined : 'text-center';
-  const background = variant === 'chip' ? 'bg-surfaceRaised' : 'bg-surface';
+  const isTonal = variant === 'chip' || variant === 'figure';
+  const labelVariant = variant === 'figure' ? 'title' : 'label';
+  const background = isTonal ? 'bg-surfaceRaised' : 'bg-surface';
   return (
     <Touchable
       role="radio"
@@ -60,6 +64,7 @@ export function Choice({
         ...tw.style(
           'rounded-choice',
           VARIANT_CLASSES[variant],
+          isRow && !graphic && 'pl-4',
           isSelected ? 'bg-surfaceSelected' : background,
         ),
         ...sizeStyle,
@@ -69,23 +74,19 @@ export function Choice({
       <View
         style={tw.style(
           'absolute inset-0 rounded-choice',
-          isSelected ? 'border-2 border-primary' : variant !== 'chip' && 'border border-divider',
+          isSelected ? 'border-2 border-primary' : !isTonal && 'border border-divider',
         )}
       />
       {graphic}
       <View style={isRow ? tw`flex-1` : tw`max-w-full`}>
         <Text
-          variant={variant === 'tile' && graphic ? 'compactStrong' : 'label'}
+          variant={variant === 'tile' && graphic ? 'compactStrong' : labelVariant}
           classes={textClasses}
         >
           {label}
         </Text>
         {hint !== undefined && (
-          <Text
-            variant={variant === 'chip' ? 'compact' : 'caption'}
-            color="textMuted"
-            classes={textClasses}
-          >
+          <Text variant={isTonal ? 'compact' : 'caption'} color="textMuted" classes={textClasses}>
             {hint}
           </Text>
         )}

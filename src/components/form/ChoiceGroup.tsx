@@ -37,7 +37,7 @@ interface ChoiceGroupProps<Value> {
 }
 
 function getSizeStyle(columnCount: number | undefined): ViewStyle {
-  if (columnCount === undefined) return { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 10 };
+  if (columnCount === undefined) return { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 7 };
   // With the gaps added, exactly `columnCount` options of this basis fit in a line.
   return { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` };
 }
@@ -58,7 +58,7 @@ export function ChoiceGroup<Value extends string | number>({
 }: ChoiceGroupProps<Value>): ReactNode {
   const { tw, isNarrow, isStacked } = useTheme();
   const lastPressTimeRef = useRef(0);
-  const isSmall = variant === 'tile' || variant === 'chip';
+  const isSmall = variant !== 'row' && variant !== 'card';
   const stackedColumnCount = isSmall ? undefined : 1;
   const visibleColumnCount = isStacked ? stackedColumnCount : columnCount;
   const isCramped = isNarrow && visibleColumnCount !== 1 && variant === 'row';

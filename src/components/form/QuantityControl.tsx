@@ -41,7 +41,7 @@ export function QuantityControl({
         <ChoiceGroup
           label={label}
           isLabelHidden
-          variant="chip"
+          variant="figure"
           columnCount={oneTapValues.length}
           options={oneTapValues.map((value) => ({
             value,

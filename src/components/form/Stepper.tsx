@@ -5,7 +5,7 @@ import { formatNumber } from '../../domain/formatting';
 import type { NumberRule } from '../../domain/limits';
 import { parseNumber, stepNumber } from '../../domain/numbers';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getMaxFontScale, TEXT_STYLES } from '../../theme/typography';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../../theme/typography';
 import { Text } from '../Text';
 import { StepButton } from './StepButton';
 import { useFieldFocus } from './useFieldFocus';
@@ -34,6 +34,17 @@ interface StepperProps extends NumberFieldProps {
   unit?: string;
 }
 
+/** A long figure steps down one size, so that it fits between the buttons with its unit. */
+function getFigureVariant(
+  text: string,
+  size: StepperProps['size'],
+  isNarrow: boolean,
+): TextVariant {
+  if (text === '') return 'label';
+  if (size === 'headline') return text.length > 3 && !isNarrow ? 'title' : size;
+  return text.length > (isNarrow ? 2 : 4) ? 'headline' : size;
+}
+
 /** A figure that is also a text input, between minus and plus. */
 export function Stepper({
   label,
@@ -45,10 +56,10 @@ export function Stepper({
   size,
   unit,
 }: StepperProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isNarrow } = useTheme();
   const { fieldRef, isFocused, inputProps } = useFieldFocus();
   const isEmpty = text === '';
-  const variant = isEmpty ? 'label' : size;
+  const variant = getFigureVariant(text, size, isNarrow);
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
 
   function handleStep(direction: 1 | -1): void {
@@ -102,7 +113,7 @@ export function Stepper({
           <Text
             variant="body"
             color="textMuted"
-            classes={size === 'display' ? 'pr-4 pt-4' : 'pr-3 pt-1'}
+            classes={variant === 'display' ? 'pr-4 pt-4' : 'pt-1'}
           >
             {unit}
           </Text>

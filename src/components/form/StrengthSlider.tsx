@@ -39,6 +39,8 @@ export function StrengthSlider({
       findNearestIndex(x, SCORES.length, { left: END_INSET, right: widthRef.current - END_INSET });
     if (score !== value) onChange(score);
   });
+  // The thumb would half cover the stops beside it.
+  const visibleScores = SCORES.filter((score) => value === null || Math.abs(score - value) > 1);
   return (
     <View
       accessible
@@ -73,7 +75,7 @@ export function StrengthSlider({
             />
           </View>
         )}
-        {SCORES.map((score) => (
+        {visibleScores.map((score) => (
           <View
             key={score}
             style={[

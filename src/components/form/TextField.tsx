@@ -10,6 +10,9 @@ import { useFieldFocus } from './useFieldFocus';
 // A line height misaligns the text of a single-line input on iOS.
 const { fontFamily, fontSize } = TEXT_STYLES.body;
 
+/** From this length, a multiline input reserves room for a paragraph. */
+const LONG_TEXT_LENGTH = 60;
+
 // `maxLength` is not offered: it counts UTF-16 units and silently cuts pasted text.
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -61,7 +64,7 @@ export function TextField({
               'min-h-touch min-w-0 flex-1 px-4 py-3 text-text',
               icon && 'pl-3',
               multiline && 'max-h-40 py-4',
-              multiline && (isFocused || value !== '') && 'min-h-28',
+              multiline && value.length > LONG_TEXT_LENGTH && 'min-h-32',
             ),
             {
               fontFamily,

@@ -7,8 +7,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import { createHexagonPath } from './hexagon';
 
-const SIZE = 60;
-const RADIUS = 27;
+const SIZE = 56;
+const RADIUS = 25.5;
 const PERIMETER = RADIUS * 6;
 const OUTLINE = {
   d: createHexagonPath(SIZE / 2, SIZE / 2, RADIUS),

@@ -31,8 +31,7 @@ export function describeBackupStatus(
   // A share may have been cancelled, so it never hides the last confirmed save.
   const isShareLatest = lastSharedAt !== null && lastSharedAt > (lastSavedAt ?? '');
   const shared = isShareLatest ? `Last shared ${formatDay(lastSharedAt, today)}` : null;
-  return {
-    title: joinDetails([shared, saved]) || 'No backup saved yet',
-    detail: newVisitCount === 0 ? '' : `${formatCount(newVisitCount, 'visit')} not backed up`,
-  };
+  const title = joinDetails([shared, saved]);
+  const newVisits = `${formatCount(newVisitCount, 'visit')} ${title ? 'since' : 'to back up'}`;
+  return { title: title || 'No backup saved yet', detail: newVisitCount === 0 ? '' : newVisits };
 }

@@ -87,6 +87,15 @@ export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps):
     ...hive.flags.map(({ label }) => label),
   ];
 
+  const dueLine = dueDate && (
+    <View style={tw`flex-row items-center gap-1`}>
+      <Icon name={dueDate.isOverdue ? 'alert-circle' : 'bell-outline'} size={16} color={dueColor} />
+      <Text variant="captionStrong" color={dueColor} classes="shrink">
+        {dueDate.text}
+      </Text>
+    </View>
+  );
+
   function openHive(): void {
     Keyboard.dismiss();
     navigation.navigate('HiveDetail', { hiveId: hive.id });
@@ -99,37 +108,19 @@ export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps):
         onPress={openHive}
         style={tw`gap-2 p-3`}
       >
-        <View
-          style={tw.style(
-            'min-h-16 flex-row items-center',
-            isNarrow ? 'gap-1.5' : 'gap-2.5',
-            !isStacked && 'pr-19',
-          )}
-        >
+        <View style={tw.style('min-h-16 flex-row items-center gap-2', !isStacked && 'pr-17.5')}>
           <StrengthBadge strength={hive.strength} />
           <View style={tw`flex-1`}>
             <Text variant="title">{hive.name}</Text>
             <Text variant="caption" color="textMuted">
               {lastInspection}
             </Text>
-            {dueDate && (
-              <View style={tw`flex-row items-center gap-1`}>
-                {!isNarrow && (
-                  <Icon
-                    name={dueDate.isOverdue ? 'alert-circle' : 'bell-outline'}
-                    size={16}
-                    color={dueColor}
-                  />
-                )}
-                <Text variant="captionStrong" color={dueColor} classes="shrink">
-                  {dueDate.text}
-                </Text>
-              </View>
-            )}
+            {!isNarrow && dueLine}
           </View>
         </View>
+        {isNarrow && dueLine}
         {hive.flags.length > 0 && (
-          <View style={!isNarrow && tw`pl-17.5`}>
+          <View style={!isNarrow && tw`pl-16`}>
             <Pills pills={hive.flags.map(({ kind, label }) => ({ label, ...FLAG_STYLES[kind] }))} />
           </View>
         )}

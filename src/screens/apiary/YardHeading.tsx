@@ -15,7 +15,7 @@ export function YardHeading({
 }: {
   group: YardGroup<unknown>;
 }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isStacked } = useTheme();
   const navigation = useNavigation<AppNavigation>();
   const title = (
     <Text role="heading" variant="title" classes="shrink">
@@ -33,15 +33,17 @@ export function YardHeading({
             Keyboard.dismiss();
             navigation.navigate('RenameYard', { yardId, yardName: name });
           }}
-          style={tw`shrink flex-row items-center gap-2`}
+          style={tw`shrink flex-row items-center gap-2 py-2`}
         >
           {title}
           <Icon name="pencil-outline" size={18} color="textMuted" />
         </Touchable>
       )}
-      <Text variant="caption" color="textMuted">
-        {formatCount(hives.length, 'hive')}
-      </Text>
+      {!isStacked && (
+        <Text variant="caption" color="textMuted" classes="shrink-0">
+          {formatCount(hives.length, 'hive')}
+        </Text>
+      )}
     </View>
   );
 }

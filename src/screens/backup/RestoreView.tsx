@@ -49,7 +49,7 @@ function RestoreBody({
       <MessageView
         illustration={<HexagonIcon name={TOPIC_ICONS.restore} />}
         title={texts.introTitle}
-        message="You'll see what is in it before anything is replaced."
+        message="You'll see its date and what it holds before anything is replaced."
       />
     );
   }
@@ -62,7 +62,7 @@ function RestoreBody({
     <MessageView
       illustration={<HexagonIcon name="check" />}
       title="Logbook restored"
-      message={`This phone now has ${formatCount(hiveCount, 'hive')} and ${formatCount(visitCount, 'visit')}.`}
+      message={`${formatCount(hiveCount, 'hive')} and ${formatCount(visitCount, 'visit')}`}
     />
   );
 }

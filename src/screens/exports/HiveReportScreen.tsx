@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
 import { ChoiceGroup } from '../../components/form/ChoiceGroup';
-import { ListRow } from '../../components/ListRow';
+import { HexagonIcon } from '../../components/illustrations/HexagonIcon';
+import { MessageView } from '../../components/MessageView';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useServices } from '../../context/DependencyContext';
 import { getHive } from '../../db/hiveRepository';
@@ -34,20 +34,18 @@ export function HiveReportScreen({ route }: ScreenProps<'HiveReport'>): ReactNod
   return (
     <FileTaskScreen title={TITLE} primaryAction={shareAction} secondaryAction={printAction}>
       <ScrollBody>
-        <RowGroup>
-          <ListRow
-            icon="file-chart-outline"
-            title={hive.name}
-            detail="A record card with both charts and a line for each visit"
-          />
-        </RowGroup>
         <ChoiceGroup
           label="Period"
-          variant="row"
-          columnCount={2}
+          variant="tile"
+          columnCount={3}
           options={createYearOptions(years)}
           value={year}
           onChange={setSelectedYear}
+        />
+        <MessageView
+          illustration={<HexagonIcon name="file-chart-outline" />}
+          title={hive.name}
+          message="A record card for paper, with both charts and a line for each visit."
         />
       </ScrollBody>
     </FileTaskScreen>

@@ -50,7 +50,7 @@ export function SpreadsheetScreen(): ReactNode {
             <MessageView
               illustration={illustration}
               title={formatCount(visitCount, 'visit')}
-              message="One row each, archived hives included. Opens in Excel, Numbers and LibreOffice."
+              message="One row each, archived hives included, for any spreadsheet app."
             />
             <Banner
               icon="information-outline"

@@ -8,7 +8,9 @@ import { NextHiveButton } from './NextHiveButton';
 import { TrendCard } from './TrendCard';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { HexagonIcon } from '../../components/illustrations/HexagonIcon';
 import { List } from '../../components/List';
+import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -89,7 +91,9 @@ function HiveDetail({ navigation, route }: ScreenProps<'HiveDetail'>): ReactNode
       <HiveStatusCard overview={overview.data} />
       <TrendCard points={trendPoints} />
       <MiteCard samples={miteSamples} />
-      <SectionHeading title="History" detail={formatCount(visitCount, 'visit')} />
+      {visitCount > 0 && (
+        <SectionHeading title="History" detail={formatCount(visitCount, 'visit')} />
+      )}
     </View>
   );
   const footer = isActive && (
@@ -125,9 +129,11 @@ function HiveDetail({ navigation, route }: ScreenProps<'HiveDetail'>): ReactNode
         onEndReached={history.loadNextPage}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <Text variant="body" color="textMuted" classes="px-1">
-            Inspections and quick visits will be listed here.
-          </Text>
+          <MessageView
+            illustration={<HexagonIcon name={TOPIC_ICONS.hive} />}
+            title="No visits yet"
+            message="Start an inspection when you next open this hive."
+          />
         }
       />
       {draftPrompt}

@@ -31,7 +31,8 @@ function NextCheckRow({ hive: { id: hiveId, nextCheckAt } }: { hive: Hive }): Re
       />
     );
   }
-  const days = formatCount(Math.abs(countDaysBetween(today, nextCheckAt)), 'day');
+  const dayCount = Math.abs(countDaysBetween(today, nextCheckAt));
+  const days = formatCount(dayCount, 'day');
   const date = formatDate(nextCheckAt, today, 'long');
   const status = getDueStatus(nextCheckAt, today);
   if (status === 'overdue') {
@@ -48,7 +49,11 @@ function NextCheckRow({ hive: { id: hiveId, nextCheckAt } }: { hive: Hive }): Re
   return (
     <ListRow
       icon="bell-outline"
-      title={status === 'dueToday' ? 'Due today' : `Next check in ${days}`}
+      title={
+        status === 'dueToday'
+          ? 'Due today'
+          : `Next check ${dayCount === 1 ? 'tomorrow' : `in ${days}`}`
+      }
       detail={`${date} at ${formatTimeOfDay(reminderHour, reminderMinute)}`}
       onPress={openDialog}
     />

@@ -63,7 +63,7 @@ export function YardField({ yards, yardName, onChange, error }: YardFieldProps):
           onPress={startNewYard}
           style={tw.style(
             'flex-row items-center justify-center gap-2 rounded-choice bg-surfaceRaised',
-            !hasYards && 'px-4',
+            hasYards ? 'grow' : 'px-4',
           )}
         >
           <Icon name="plus" />

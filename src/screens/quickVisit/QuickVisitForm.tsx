@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useServices } from '../../context/DependencyContext';
+import { useShowToast } from '../../context/ToastProvider';
 import type { NamedHive } from '../../domain/apiary';
 import { hasErrors } from '../../domain/fieldErrors';
 import { formatCount } from '../../domain/formatting';
@@ -59,6 +60,7 @@ export function QuickVisitForm({
 }: QuickVisitFormProps): ReactNode {
   const navigation = useNavigation<AppNavigation>();
   const services = useServices();
+  const showToast = useShowToast();
   const [submitCount, setSubmitCount] = useState(0);
   const { runSaveOnce, hasFailed } = useSaveAction();
   const { requestClose, discardDialog } = useCloseGuard(hasUnsavedChanges(form, initialVisit), () =>
@@ -83,6 +85,9 @@ export function QuickVisitForm({
       await (isEditing
         ? editInspection(services, visit)
         : saveQuickVisit(services, visit, hiveIds));
+      showToast(
+        hiveIds.length === 1 ? 'Visit saved' : `Saved for ${formatCount(hiveIds.length, 'hive')}`,
+      );
       navigation.pop();
     });
   }

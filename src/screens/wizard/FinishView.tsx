@@ -108,7 +108,7 @@ export function FinishView({
       <View style={tw`flex-row items-center gap-2`}>
         <Button label="Back" variant="secondary" size="footer" flex={1} onPress={onBack} />
         <View style={{ flex: 2.36 }}>
-          {isLatest && !wizard.isEditing && (
+          {isLatest && !wizard.isEditing && !isStacked && (
             <Text variant="caption" color="textMuted" classes="text-center">
               Your choice saves the visit
             </Text>

@@ -18,7 +18,7 @@ export function StepProgress({ stepId }: { stepId: StepId }): ReactNode {
       aria-valuemin={0}
       aria-valuemax={STEP_IDS.length}
       aria-valuenow={stepIndex + 1}
-      style={tw`flex-row gap-1 px-4 pb-3 pt-1`}
+      style={tw`flex-row gap-1 px-4 pb-3`}
     >
       {STEP_IDS.map((id, index) => (
         <View key={id} style={tw`h-1.5 flex-1 rounded-full bg-divider`}>
