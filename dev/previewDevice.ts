@@ -25,6 +25,21 @@ function simulateForeground(): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
+/** Sets `data-writing` on the body during a transaction, so that a browser test can wait for it. */
+function markTransactions(connection: SqlConnection): SqlConnection {
+  return {
+    runAsync: (source, params) => connection.runAsync(source, params),
+    getAllAsync: (source, params) => connection.getAllAsync(source, params),
+    closeAsync: () => connection.closeAsync(),
+    execAsync: async (source) => {
+      if (source === 'BEGIN') document.body.dataset.writing = '';
+      await connection.execAsync(source).finally(() => {
+        if (source === 'COMMIT' || source === 'ROLLBACK') delete document.body.dataset.writing;
+      });
+    },
+  };
+}
+
 export function createPreviewDevice(): PreviewDevice {
   const storedState = JSON.parse(
     localStorage.getItem(STORAGE_KEY) ?? '{}',
@@ -53,7 +68,10 @@ export function createPreviewDevice(): PreviewDevice {
       scheduler.setPermission(permission);
       simulateForeground();
     },
-    attachConnection: (connection) => (attachedConnection = connection),
+    attachConnection: (connection) => {
+      attachedConnection = connection;
+      return markTransactions(connection);
+    },
     setWritesFailing: async (isFailing) =>
       attachedConnection?.execAsync(`PRAGMA query_only = ${isFailing ? 'ON' : 'OFF'}`),
   };

@@ -18,6 +18,15 @@ export interface VisitValues extends Partial<Omit<Inspection, 'feedings' | 'trea
   treatments?: (Partial<Treatment> & { durationDays?: number })[];
 }
 
+export const REQUIRED_VALUES = {
+  queenStatus: 'seen',
+  broodPattern: 'solid',
+  honeyFrames: 4,
+  strength: 6,
+  varroaMethod: 'none',
+  temperament: 'calm',
+} as const;
+
 export function buildYard(name: string): Yard {
   return { id: createId(), name };
 }
@@ -72,15 +81,10 @@ export function buildInspection(
   instant: Date,
   values: VisitValues = {},
 ): Inspection {
-  const requiredValues = {
-    queenStatus: 'seen',
-    broodPattern: 'solid',
-    honeyFrames: 4,
-    strength: 6,
-    varroaMethod: 'none',
-    temperament: 'calm',
-  } as const;
-  return toCompleteInspection(buildDraft(hive, instant, { ...requiredValues, ...values }), instant);
+  return toCompleteInspection(
+    buildDraft(hive, instant, { ...REQUIRED_VALUES, ...values }),
+    instant,
+  );
 }
 
 export function buildQuickVisit(

@@ -6,7 +6,7 @@ export type SqlValue = string | number | null;
 /** What a repository needs to run statements. */
 export interface SqlExecutor {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RESTORE_TEXTS } from './RestoreView';
+import { SAVE_ERROR_MESSAGE } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -10,7 +11,9 @@ import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useServices } from '../../context/DependencyContext';
 import { useToday } from '../../context/TodayProvider';
 import { getBackupSummary } from '../../db/backupRepository';
+import { StorageWriteError } from '../../db/errors';
 import { describeBackupStatus } from '../../domain/backup/backupStatus';
+import type { FileTask } from '../../hooks/useFileTask';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveBackup, shareBackup } from '../../services/backupService';
@@ -19,6 +22,20 @@ import { FileTaskScreen } from '../shared/FileTaskScreen';
 import { PendingScreen } from '../shared/PendingRoutes';
 
 const TITLE = 'Backup and restore';
+
+/** The date of a backup is written after its file, so a database error does not affect the file. */
+function reportStatusFailure(task: FileTask): FileTask {
+  return {
+    ...task,
+    describeFailure: (error) =>
+      error instanceof StorageWriteError
+        ? {
+            title: SAVE_ERROR_MESSAGE,
+            detail: "The backup file is complete, but its date couldn't be noted here.",
+          }
+        : task.describeFailure(error),
+  };
+}
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const services = useServices();
@@ -36,8 +53,16 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   return (
     <FileTaskScreen
       title={TITLE}
-      primaryAction={{ label: 'Save backup', icon: TOPIC_ICONS.backup, task: saveTask }}
-      secondaryAction={{ label: 'Share', icon: TOPIC_ICONS.share, task: shareTask }}
+      primaryAction={{
+        label: 'Save backup',
+        icon: TOPIC_ICONS.backup,
+        task: reportStatusFailure(saveTask),
+      }}
+      secondaryAction={{
+        label: 'Share',
+        icon: TOPIC_ICONS.share,
+        task: reportStatusFailure(shareTask),
+      }}
     >
       <ScrollBody>
         <Text variant="body" color="textMuted" classes="px-1">

@@ -1,0 +1,203 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQuickVisit } from '../../../dev/scenarios/records';
+import { parseLocalTime, setTimeZone } from '../../../test/support/time';
+import {
+  chooseOption,
+  enterText,
+  getControl,
+  getField,
+  getRadio,
+  listLabels,
+  pickDate,
+  pressButtons,
+  pressElement,
+  pressSystemBack,
+  queryButton,
+} from '../../../test/support/user';
+import { linden, readNewestInspection, renderWizardStep } from '../../../test/support/wizard';
+
+async function openEditor(button, options) {
+  const device = await renderWizardStep('care', options);
+  await pressButtons(button);
+  return device;
+}
+
+describe('a feeding', () => {
+  test.each([
+    ['1:1 syrup', 'L'],
+    ['2:1 syrup', 'L'],
+    ['Fondant', 'kg'],
+    ['Pollen patty', 'kg'],
+    ['Other', 'kg'],
+  ])('of %s defaults to %s', async (type, unit) => {
+    await openEditor('Add feeding');
+
+    await chooseOption('Type', type);
+
+    expect(getRadio('Unit', unit)).toBeChecked();
+  });
+
+  test('needs a type and an amount', async () => {
+    await openEditor('Add feeding');
+
+    await pressButtons('Save feeding');
+
+    expect(screen.getByText('Choose a type of feed.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
+  });
+
+  test('of 0.25 kg is listed unrounded', async () => {
+    await openEditor('Add feeding');
+
+    await chooseOption('Type', 'Fondant');
+    await enterText('Amount', '0,25');
+    await pressButtons('Save feeding');
+
+    expect(queryButton('Fondant, 0.25 kg')).toBeOnTheScreen();
+  });
+
+  test('is changed in place', async () => {
+    const device = await openEditor('1:1 syrup', { draft: { feedings: [{}, { type: 'other' }] } });
+
+    await chooseOption('Amount', '5');
+    await pressButtons('Save feeding');
+
+    expect((await readNewestInspection(device)).feedings).toMatchObject([
+      { amount: 5 },
+      { type: 'other' },
+    ]);
+  });
+
+  test('can be removed', async () => {
+    const device = await openEditor('1:1 syrup', { draft: { feedings: [{}] } });
+
+    await pressButtons('Remove');
+
+    expect((await readNewestInspection(device)).feedings).toEqual([]);
+  });
+});
+
+describe('a treatment', () => {
+  async function saveTreatment(device) {
+    await pressButtons('Save treatment');
+    return (await readNewestInspection(device)).treatments[0];
+  }
+
+  test('starts with no suggested product, dose or duration', async () => {
+    await openEditor('Add treatment');
+
+    expect(listLabels('radio')).toEqual([]);
+    expect(getField('Dose')).toHaveDisplayValue('');
+    expect(queryButton('End date, No end date')).toBeOnTheScreen();
+  });
+
+  test('starting on 1 August in Los Angeles is shown as 1 August', async () => {
+    setTimeZone('America/Los_Angeles');
+    await openEditor('Add treatment');
+
+    await enterText('Product', 'Thymol');
+    await pickDate('Start date', '2027-08-01 00:00');
+    await pressButtons('Save treatment');
+
+    expect(queryButton('Thymol, Aug 1 · No end date')).toBeOnTheScreen();
+  });
+
+  test('cannot end before it starts', async () => {
+    await openEditor('Formic Pro', { draft: { treatments: [{}] } });
+
+    await pickDate('End date', '2027-06-16');
+    await pressButtons('Save treatment');
+
+    expect(screen.getByText("The end date can't be before the start date.")).toBeOnTheScreen();
+  });
+
+  test('keeps an empty end date when the picker is cancelled', async () => {
+    await openEditor('Add treatment');
+
+    await pressButtons('End date', 'Cancel');
+
+    expect(queryButton('End date, No end date')).toBeOnTheScreen();
+  });
+
+  test('can have its end date cleared', async () => {
+    const device = await openEditor('Formic Pro', {
+      draft: { treatments: [{ durationDays: 7, hasReminder: true }] },
+    });
+
+    await pressButtons('Clear end date');
+
+    expect(await saveTreatment(device)).toMatchObject({ endDate: null, hasReminder: false });
+  });
+
+  test('with a future end date has its reminder switched on', async () => {
+    await openEditor('Add treatment');
+
+    await pickDate('End date', '2027-07-01');
+
+    expect(getControl('switch', 'Remind me')).toBeChecked();
+  });
+
+  test('can have its reminder switched off', async () => {
+    const device = await openEditor('Formic Pro', {
+      draft: { treatments: [{ durationDays: 7, hasReminder: true }] },
+    });
+
+    await pressElement(getControl('switch', 'Remind me'));
+
+    expect((await saveTreatment(device)).hasReminder).toBe(false);
+  });
+
+  test('takes a batch number, supplier and withdrawal days behind one disclosure', async () => {
+    const device = await openEditor('Formic Pro', { draft: { treatments: [{ durationDays: 7 }] } });
+
+    await pressButtons('Batch, supplier and withdrawal');
+    await enterText('Batch number', ' B-1 ');
+    await enterText('Supplier', 'Bee shop');
+    await enterText('Withdrawal days', '14');
+
+    expect(await saveTreatment(device)).toMatchObject({
+      batchNumber: 'B-1',
+      supplier: 'Bee shop',
+      withdrawalDays: 14,
+    });
+  });
+
+  test('is not lost to the Back button without a question', async () => {
+    await openEditor('Add treatment');
+    await enterText('Product', 'Thymol');
+
+    await pressSystemBack();
+    await pressButtons('Keep editing');
+
+    expect(getField('Product')).toHaveDisplayValue('Thymol');
+  });
+
+  describe('with a product used before', () => {
+    const inspections = [
+      ['2027-01-05', { product: 'THYMOL', dose: '2 trays' }],
+      ['2027-03-01', { product: 'Thymol', dose: '1 tray', durationDays: 10, withdrawalDays: 5 }],
+      ['2027-04-01', { product: 'Oxalic acid', dose: '30 ml' }],
+    ].map(([date, treatment]) =>
+      buildQuickVisit(linden, parseLocalTime(date), { treatments: [treatment] }),
+    );
+
+    test('offers each product once, the latest first', async () => {
+      await openEditor('Add treatment', { inspections });
+
+      expect(listLabels('radio')).toEqual(['Oxalic acid', 'Thymol']);
+    });
+
+    test("brings back that product's own last values in one tap", async () => {
+      const device = await openEditor('Add treatment', { inspections });
+
+      await chooseOption('Recent products', 'Thymol');
+
+      expect(await saveTreatment(device)).toMatchObject({
+        dose: '1 tray',
+        endDate: '2027-06-27',
+        withdrawalDays: 5,
+      });
+    });
+  });
+});
