@@ -6,6 +6,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 240_000,

@@ -92,6 +92,11 @@ export class Preview {
     await this.page.setViewportSize(viewport);
   }
 
+  /** Autosave has no visible end, so the preview marks the page while a transaction is open. */
+  async waitUntilStored() {
+    await expect(this.page.locator('body')).not.toHaveAttribute('data-writing');
+  }
+
   async downloadFile(buttonLabel: string) {
     const downloadPromise = this.page.waitForEvent('download', { timeout: BULK_TIMEOUT_MS });
     await this.tapButtons(buttonLabel);

@@ -11,7 +11,7 @@ import { useTheme } from '../theme/ThemeProvider';
 
 export const SAVE_ERROR_MESSAGE = "Couldn't save — storage may be full";
 
-export interface BannerProps {
+interface BannerProps {
   icon: IconName;
   topic?: Topic;
   title: string;

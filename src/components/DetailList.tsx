@@ -20,13 +20,13 @@ export function DetailList({ details }: { details: readonly Detail[] }): ReactNo
   const { tw } = useTheme();
   return details.map(({ label, value }, index) => (
     <View key={index} style={tw`flex-row flex-wrap justify-between gap-x-4`}>
-      <Text variant="body" color="textMuted" classes="shrink">
+      <Text variant="body" color="textMuted" classes="max-w-full">
         {label}
       </Text>
       <Text
         variant={value === null ? 'body' : 'label'}
         color={value === null ? 'textMuted' : 'text'}
-        classes="shrink"
+        classes="max-w-full"
       >
         {value ?? NOT_RECORDED}
       </Text>

@@ -4,7 +4,7 @@ import { clampNumber } from './numbers';
 /** The bottom, middle and top gridline values of a chart. */
 export type AxisTicks = readonly [number, number, number];
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

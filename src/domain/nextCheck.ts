@@ -1,7 +1,7 @@
 import { addCalendarDays } from './dates';
 import type { CalendarDate, Inspection } from './types';
 
-export type DueStatus = 'overdue' | 'dueToday' | 'upcoming';
+type DueStatus = 'overdue' | 'dueToday' | 'upcoming';
 
 export function getDueStatus(nextCheckAt: CalendarDate, today: CalendarDate): DueStatus {
   if (nextCheckAt < today) return 'overdue';

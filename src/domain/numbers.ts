@@ -1,7 +1,7 @@
 import { formatNumber } from './formatting';
 import type { NumberRule } from './limits';
 
-export interface ParsedNumber {
+interface ParsedNumber {
   /** Null when the text is blank or invalid. */
   value: number | null;
   error?: string;

@@ -7,7 +7,7 @@ import { validateNumber } from './numbers';
 import { validateText } from './text';
 import type { CalendarDate, Inspection, Treatment } from './types';
 
-export type TreatmentErrors = FieldErrors<keyof typeof TREATMENT_FIELD_LABELS>;
+type TreatmentErrors = FieldErrors<keyof typeof TREATMENT_FIELD_LABELS>;
 
 export function createTreatment(id: string, inspection: Inspection): Treatment {
   return {

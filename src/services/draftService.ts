@@ -15,7 +15,7 @@ import type { HiveRecord, Inspection } from '../domain/types';
 
 const WEATHER_REUSE_HOURS = 3;
 
-export type DraftWriter = (draft: Inspection) => Promise<void>;
+type DraftWriter = (draft: Inspection) => Promise<void>;
 
 /** Builds an empty inspection with the yard's recent weather. It is stored at its first change. */
 export async function prepareDraft(

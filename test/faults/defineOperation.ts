@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /**
  * `run` receives the simulation and one value per arbitrary. It updates the model only after its

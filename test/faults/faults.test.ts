@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { clearFaults, DEVICE_OPERATIONS, FAULTS } from './deviceOperations';
 import { addHiveOperation, HIVE_OPERATIONS } from './hiveOperations';

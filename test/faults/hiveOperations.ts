@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { defineOperation, defineTargetedOperation, listActiveHives } from './defineOperation';
 import { buildHive } from '../../dev/scenarios/records';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   buildDraft,
@@ -28,9 +28,7 @@ function createText(maxLength) {
   return fc.string({ unit, maxLength }).map((text) => text.trim());
 }
 
-export const nameArbitrary = createText(TEXT_LIMITS.name).filter(
-  (name) => createNameKey(name) !== '',
-);
+const nameArbitrary = createText(TEXT_LIMITS.name).filter((name) => createNameKey(name) !== '');
 const instantArbitrary = fc.date({
   min: new Date(2020, 0),
   max: new Date(2030, 0),

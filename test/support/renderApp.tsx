@@ -34,7 +34,7 @@ export async function launchApp(device) {
   await waitUntilIdle();
 }
 
-export async function closeApp() {
+async function closeApp() {
   screen.unmount();
   await waitUntilIdle();
 }

@@ -44,7 +44,7 @@ export function getControl(role, label) {
   return screen.getAllByRole(role, { name: matchLabel(label) }).at(-1);
 }
 
-export function getRadios(groupLabel) {
+function getRadios(groupLabel) {
   const group = screen
     .getAllByLabelText(groupLabel)
     .find(({ props }) => props.role === 'radiogroup');

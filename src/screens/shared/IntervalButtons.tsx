@@ -38,7 +38,7 @@ export function IntervalButtons({ startDate, onChoose }: IntervalButtonsProps): 
             }}
             style={tw.style(
               'items-center justify-center rounded-card bg-primary px-1 py-2',
-              isNarrow ? 'min-h-18' : 'min-h-22',
+              isNarrow ? 'min-h-18' : 'min-h-21',
               !isStacked && 'flex-1',
             )}
           >

@@ -15,7 +15,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSettings } from '../../context/SettingsProvider';
 import { useToday } from '../../context/TodayProvider';
-import { formatDateOrToday, joinDetails } from '../../domain/formatting';
+import { formatDateOrToday } from '../../domain/formatting';
 import type { Inspection } from '../../domain/types';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IntervalButtons } from '../shared/IntervalButtons';
@@ -91,14 +91,14 @@ export function FinishView({
 
   const actions = <FinishActions wizard={wizard} isLatest={isLatest} />;
   const subtitle = (
-    <Text
-      variant="caption"
-      color="textMuted"
-      numberOfLines={2}
-      classes="mr-4 max-w-[45%] text-right"
-    >
-      {joinDetails([hiveName, formatDateOrToday(inspection.inspectedOn, today)])}
-    </Text>
+    <View style={tw`mr-4 max-w-[45%] items-end`}>
+      <Text variant="captionStrong" numberOfLines={1}>
+        {hiveName}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {formatDateOrToday(inspection.inspectedOn, today)}
+      </Text>
+    </View>
   );
   // Nothing can be pressed where Next was, because a glove may tap it twice.
   const footer = (
