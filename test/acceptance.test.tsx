@@ -1,6 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { listChartPoints } from './support/charts';
 import { renderApp, restartApp } from './support/renderApp';
 import { DAY_MS, MINUTE_MS, parseLocalTime } from './support/time';
 import {
@@ -84,11 +85,10 @@ test('6. Trend chart: the strength chart shows two points rising from 5 to 7', a
 
   await pressButtons('Hive A');
 
-  const chart = screen.getByLabelText('Colony strength, oldest first: 5, 7');
-  const [first, second, ...others] = within(chart).getAllByTestId('chart-point');
+  const [first, second, ...others] = listChartPoints('Colony strength, oldest first: 5, 7');
   expect(others).toEqual([]);
-  expect(second.props.cx).toBeGreaterThan(first.props.cx);
-  expect(second.props.cy).toBeLessThan(first.props.cy);
+  expect(second.x).toBeGreaterThan(first.x);
+  expect(second.y).toBeLessThan(first.y);
 });
 
 test('7. Draft resume: after a restart the app offers Resume with the entered values', async () => {

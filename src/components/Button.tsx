@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -39,12 +40,13 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { tw, isNarrow, isStacked } = useTheme();
   const { classes, color } = VARIANTS[variant];
+  const handlePress = useLatestCallback(() => onPress());
   const isInRow = flex !== undefined;
   return (
     <Touchable
       label={subject ? `${label} ${subject}` : label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={tw.style(
         'max-w-full flex-row items-center justify-center gap-2 rounded-[32px] py-2',
         isInRow && !isStacked ? 'px-2' : 'px-5',

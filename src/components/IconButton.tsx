@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,15 +15,20 @@ interface IconButtonProps extends Pick<PressableProps, 'onLongPress' | 'onPressO
 
 export function IconButton({
   icon,
-  onPress,
+  label,
   isFilled,
-  ...touchableProps
+  onPress,
+  onLongPress,
+  onPressOut,
 }: IconButtonProps): ReactNode {
   const { tw } = useTheme();
+  const handlePress = useLatestCallback(() => onPress());
   return (
     <Touchable
-      {...touchableProps}
-      onPress={() => onPress()}
+      label={label}
+      onPress={handlePress}
+      onLongPress={onLongPress}
+      onPressOut={onPressOut}
       style={tw.style(
         'h-touch w-touch items-center justify-center rounded-full',
         isFilled && 'bg-surfaceRaised',

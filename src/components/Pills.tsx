@@ -20,7 +20,10 @@ export function Pills({ pills }: { pills: readonly Pill[] }): ReactNode {
       {pills.map(({ label, topic, icon }, index) => (
         <View
           key={index}
-          style={tw`max-w-full flex-row items-center gap-1 rounded-choice bg-${topic}Container px-2.5 py-[3px]`}
+          style={tw.style(
+            'max-w-full flex-row items-center gap-1 rounded-choice px-2.5 py-[3px]',
+            `bg-${topic}Container`,
+          )}
         >
           {icon && <Icon name={icon} size={16} color={topic} />}
           <Text variant="captionStrong" color={topic} classes="shrink">

@@ -54,3 +54,9 @@ export function findNearestIndex(
   const lastIndex = pointCount - 1;
   return clampNumber(Math.round(((x - left) / (right - left)) * lastIndex), 0, lastIndex);
 }
+
+/** SVG path data for a circle. One path for all markers is cheaper than a native view for each. */
+export function createMarkerPath({ x, y }: { x: number; y: number }, radius: number): string {
+  const halfCircle = `a${radius} ${radius} 0 1 0`;
+  return `M${x.toFixed(1)} ${y.toFixed(1)}m${-radius} 0${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0`;
+}

@@ -39,9 +39,8 @@ export function useFileTask(): FileTaskState & { startTask: (task: FileTask) => 
       });
     } catch (error) {
       setState({ progress: null, outcome: { isError: true, ...describeFailure(error) } });
-    } finally {
-      isRunningRef.current = false;
     }
+    isRunningRef.current = false;
   }
 
   return { ...state, startTask: (task) => void runTask(task) };

@@ -9,7 +9,7 @@ import type { RestoreSource } from '../services/restoreService';
 /** Every route that depends on a hive has `hiveId`, so that deleting the hive can close it. */
 export type RouteParams = {
   Apiary: { hasBackButton: boolean } | undefined;
-  HiveDetail: { hiveId: string; hasJustFinished?: boolean };
+  HiveDetail: { hiveId: string; finishedInspectionId?: string };
   /** Without `edit`, it resumes the hive's draft or starts a new inspection. */
   Wizard: { hiveId: string; edit?: { inspectionId: string; stepIndex: number } };
   InspectionDetail: { hiveId: string; inspectionId: string };

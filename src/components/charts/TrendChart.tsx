@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import {
   calculateChartGeometry,
+  createMarkerPath,
   findNearestIndex,
   scaleToY,
   type AxisTicks,
@@ -65,6 +66,9 @@ export function TrendChart({
   const gestureProps = useHorizontalGesture((x) =>
     onSelectIndex(findNearestIndex(x, values.length, area)),
   );
+  const markerPath = points
+    .map((point, index) => createMarkerPath(point, index === selectedIndex ? 7 : 4.5))
+    .join('');
   const accentColor = colors[`${topic}Accent`];
   const valueLabels = values.map((value) => formatValue(value));
   const createGridlinePath = (value: number): string =>
@@ -131,18 +135,13 @@ export function TrendChart({
                 stroke={colors.outline}
               />
             )}
-            {points.map(({ x, y }, index) => (
-              <Circle
-                key={index}
-                testID="chart-point"
-                cx={x}
-                cy={y}
-                r={index === selectedIndex ? 7 : 4.5}
-                fill={accentColor}
-                stroke={colors.surface}
-                strokeWidth={2}
-              />
-            ))}
+            <Path
+              testID="chart-points"
+              d={markerPath}
+              fill={accentColor}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
           </Svg>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from '../Icon';
@@ -33,7 +34,14 @@ interface ChoiceProps extends ChoiceContent {
   isClearable: boolean;
   hasCheckMark: boolean;
   onPress: () => void;
-  sizeStyle: ViewStyle;
+  columnCount: number | undefined;
+}
+
+function getSizeStyle(columnCount: number | undefined): ViewStyle {
+  if (columnCount === undefined) return { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 7 };
+  // With the gaps added, exactly `columnCount` options of this basis fit in a line. Five in a line
+  // are slightly narrower than the usual minimum width on the smallest phones.
+  return { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%`, minWidth: 0 };
 }
 
 export function Choice({
@@ -45,9 +53,10 @@ export function Choice({
   isClearable,
   hasCheckMark,
   onPress,
-  sizeStyle,
+  columnCount,
 }: ChoiceProps): ReactNode {
   const { tw } = useTheme();
+  const handlePress = useLatestCallback(onPress);
   const isRow = variant === 'row';
   const textClasses = isRow ? undefined : 'text-center';
   const isTonal = variant === 'chip' || variant === 'figure';
@@ -59,7 +68,7 @@ export function Choice({
       aria-checked={isSelected}
       label={hint ? `${label}, ${hint}` : label}
       accessibilityHint={isSelected && isClearable ? 'Clears this choice' : undefined}
-      onPress={onPress}
+      onPress={handlePress}
       style={{
         ...tw.style(
           'rounded-choice',
@@ -67,7 +76,7 @@ export function Choice({
           isRow && !graphic && 'pl-4',
           isSelected ? 'bg-surfaceSelected' : background,
         ),
-        ...sizeStyle,
+        ...getSizeStyle(columnCount),
       }}
     >
       {/* The outline is a layer of its own, so that its thickness does not move the content. */}

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { Choice, type ChoiceContent, type ChoiceVariant } from './Choice';
 import { Field } from './Field';
@@ -34,12 +34,6 @@ interface ChoiceGroupProps<Value> {
   error?: string;
   /** A button that follows the last option. */
   action?: ReactNode;
-}
-
-function getSizeStyle(columnCount: number | undefined): ViewStyle {
-  if (columnCount === undefined) return { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 7 };
-  // With the gaps added, exactly `columnCount` options of this basis fit in a line.
-  return { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` };
 }
 
 export function ChoiceGroup<Value extends string | number>({
@@ -90,11 +84,7 @@ export function ChoiceGroup<Value extends string | number>({
             isSelected={optionValue === value}
             isClearable={onClear !== undefined}
             hasCheckMark={!isSmall && !isCramped}
-            // Five values in a line are slightly narrower than 56 dp on the smallest phones.
-            sizeStyle={{
-              ...getSizeStyle(visibleColumnCount),
-              ...(visibleColumnCount === 5 && { minWidth: 0 }),
-            }}
+            columnCount={visibleColumnCount}
             onPress={() => handlePress(optionValue, Date.now())}
           />
         ))}

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from '../IconButton';
 
@@ -13,20 +14,20 @@ interface StepButtonProps {
 /** A minus or plus button that repeats while it is held. */
 export function StepButton({ fieldLabel, direction, onStep }: StepButtonProps): ReactNode {
   const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(() => onStep(direction));
+  const applyStep = useLatestCallback(() => onStep(direction));
   useEffect(() => {
     if (!isHeld) return;
-    const timer = setInterval(repeatStep, REPEAT_INTERVAL_MS);
+    const timer = setInterval(applyStep, REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isHeld]);
+  }, [applyStep, isHeld]);
   return (
     <IconButton
       isFilled
       icon={direction === 1 ? 'plus' : 'minus'}
       label={`${direction === 1 ? 'Increase' : 'Decrease'} ${fieldLabel}`}
-      onPress={() => onStep(direction)}
+      onPress={applyStep}
       onLongPress={() => {
-        onStep(direction);
+        applyStep();
         setIsHeld(true);
       }}
       onPressOut={() => setIsHeld(false)}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View, type ListRenderItem } from 'react-native';
 
 import { HiveRow } from './HiveRow';
@@ -25,6 +25,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { useStartInspection } from '../shared/useStartInspection';
 
 type ListItem = FlaggedHive | YardGroup<FlaggedHive>;
+
+const FIRST_SCREEN_ITEM_COUNT = 6;
 
 const FILTERS: { value: ApiaryFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -67,6 +69,11 @@ export function HiveList({ hives, banners }: HiveListProps): ReactNode {
         : hivesByFilter[filter],
     [filter, hasYards, hivesByFilter],
   );
+
+  // After a change of filter or search, the first screenful is painted before the rows below it.
+  const criteria = `${filter}:${searchQuery}`;
+  const visibleItems =
+    useDeferredValue(criteria) === criteria ? items : items.slice(0, FIRST_SCREEN_ITEM_COUNT);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
@@ -115,7 +122,8 @@ export function HiveList({ hives, banners }: HiveListProps): ReactNode {
   return (
     <>
       <List
-        data={items}
+        data={visibleItems}
+        initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
         renderItem={renderItem}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<NoMatchingHives filter={filter} searchQuery={searchQuery} />}

@@ -9,6 +9,7 @@ import {
   buildQuickVisit,
   buildYard,
 } from '../../../dev/scenarios/records';
+import { listChartPoints } from '../../../test/support/charts';
 import { renderApp } from '../../../test/support/renderApp';
 import { parseLocalTime } from '../../../test/support/time';
 import {
@@ -41,12 +42,12 @@ async function openLinden(inspections, hiveValues) {
 describe('the charts', () => {
   test.each([
     [0, 0],
-    [1, 2],
+    [1, 1],
   ])('with %d inspections show the message and %d points', async (inspectionCount, pointCount) => {
     await openLinden(buildHistory(Array(inspectionCount).fill({})));
 
     expect(screen.getByText(TREND_PLACEHOLDER)).toBeOnTheScreen();
-    expect(screen.queryAllByTestId('chart-point')).toHaveLength(pointCount);
+    expect(listChartPoints(/^Colony strength/)).toHaveLength(pointCount);
   });
 
   test('show the last ten inspections, oldest first', async () => {

@@ -1,5 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 
+import type { Inspection } from '../../domain/types';
 import type { AppNavigation } from '../../navigation/routes';
 
 type StackNavigation = Pick<AppNavigation, 'getState' | 'dispatch' | 'pop' | 'popTo' | 'replace'>;
@@ -31,8 +32,8 @@ export function returnToOpenWizard(navigation: StackNavigation, hiveId: string):
 }
 
 /** Reuses the Hive Detail under the wizard, so that a round of many hives is one step from Apiary. */
-export function showFinishedHive(navigation: StackNavigation, hiveId: string): void {
-  const params = { hiveId, hasJustFinished: true };
+export function showFinishedHive(navigation: StackNavigation, { id, hiveId }: Inspection): void {
+  const params = { hiveId, finishedInspectionId: id };
   if (navigation.getState().routes.at(-2)?.name === 'HiveDetail')
     navigation.popTo('HiveDetail', params);
   else navigation.replace('HiveDetail', params);

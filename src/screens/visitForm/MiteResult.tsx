@@ -26,7 +26,7 @@ function ResultCard({ title, figure, detail, isHigh }: ResultCardProps): ReactNo
   const { tw } = useTheme();
   const topic = isHigh ? 'danger' : 'varroa';
   return (
-    <View accessible style={tw`rounded-card bg-${topic}Container p-5`}>
+    <View accessible style={tw.style('rounded-card p-5', `bg-${topic}Container`)}>
       <Text variant="label" color={topic}>
         {title}
       </Text>

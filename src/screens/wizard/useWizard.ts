@@ -87,7 +87,7 @@ export function useWizard(start: WizardStart): Wizard {
     finishInspection: (reminderDays) =>
       submitIfValid(async () => {
         await completeInspection(services, form.inspection, reminderDays);
-        showFinishedHive(navigation, form.inspection.hiveId);
+        showFinishedHive(navigation, form.inspection);
       }),
     saveChanges: () =>
       submitIfValid(async () => {
