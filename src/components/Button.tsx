@@ -49,7 +49,8 @@ export function Button({
       onPress={handlePress}
       style={tw.style(
         'max-w-full flex-row items-center justify-center gap-2 rounded-[32px] py-2',
-        isInRow && !isStacked ? 'px-2' : 'px-5',
+        // Yoga raises a flex basis to the minimum width, which would distort the shares.
+        isInRow && !isStacked ? 'min-w-0 px-2' : 'px-5',
         size === 'footer' && 'min-h-16',
         classes,
         isInRow && { flexGrow: flex, flexBasis: isStacked ? 'auto' : 0 },

@@ -9,7 +9,10 @@ const DRAG_THRESHOLD = 10;
  * reports nothing and is left to the enclosing scroll view. The view's children need
  * `pointerEvents: 'none'`, because a touch position is relative to the touched view.
  */
-export function useHorizontalGesture(onSelectPosition: (x: number) => void): ViewProps {
+export function useHorizontalGesture(
+  onSelectPosition: (x: number) => void,
+  { shouldBlockScrolling = false } = {},
+): ViewProps {
   const gestureRef = useRef({ viewLeft: 0, startX: 0, startY: 0, direction: 'undecided' });
 
   function reportPosition({ nativeEvent }: GestureResponderEvent): void {
@@ -25,6 +28,8 @@ export function useHorizontalGesture(onSelectPosition: (x: number) => void): Vie
         startY: pageY,
         direction: 'undecided',
       };
+      // True stops an Android scroll view from taking over a drag that drifts up or down.
+      return shouldBlockScrolling;
     },
     onResponderMove: (event) => {
       const gesture = gestureRef.current;

@@ -15,6 +15,7 @@ const BACKUP_STATUS: Table<keyof BackupStatus> = {
     'backedUpUntil',
     'promptDismissedAt',
     'safetyCopyFileName',
+    'safetyCopyBackedUpUntil',
   ],
 };
 

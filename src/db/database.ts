@@ -31,26 +31,36 @@ export interface Database {
 // The transaction helpers of expo-sqlite either open a second connection, which has foreign keys
 // off, or replace the cause of a failure with a rollback error.
 async function executeTransaction<Result>(
-  connection: SqlConnection,
+  sql: SqlExecutor,
   operation: SqlOperation<Result>,
 ): Promise<Result> {
   try {
-    await connection.execAsync('BEGIN');
-    const result = await operation(connection);
-    await connection.execAsync('COMMIT');
+    await sql.execAsync('BEGIN');
+    const result = await operation(sql);
+    await sql.execAsync('COMMIT');
     return result;
   } catch (cause) {
     // SQLite rolls back by itself on a full disk, and ROLLBACK then fails.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
     throw new StorageWriteError(cause);
   }
 }
 
-async function isDamaged(connection: SqlConnection): Promise<boolean> {
-  const rows = await connection
+async function isDamaged(sql: SqlExecutor): Promise<boolean> {
+  const rows = await sql
     .getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', [])
     .catch(() => []);
   return rows[0]?.quick_check !== 'ok';
+}
+
+/** On Android, Expo's registry of prepared statements is not safe for concurrent use. */
+function serializeStatements(connection: SqlConnection): SqlExecutor {
+  const enqueue = createSerialQueue();
+  return {
+    execAsync: (source) => enqueue(() => connection.execAsync(source)),
+    runAsync: (source, params) => enqueue(() => connection.runAsync(source, params)),
+    getAllAsync: (source, params) => enqueue(() => connection.getAllAsync(source, params)),
+  };
 }
 
 /**
@@ -58,19 +68,20 @@ async function isDamaged(connection: SqlConnection): Promise<boolean> {
  * every page, so it runs after a failed query and not at each launch.
  */
 export function createDatabase(connection: SqlConnection, onDamaged?: () => void): Database {
+  const sql = serializeStatements(connection);
   const enqueue = createSerialQueue();
   let closePromise: Promise<void> | undefined;
   return {
     runQuery: (operation) =>
       enqueue(async () => {
         try {
-          return await operation(connection);
+          return await operation(sql);
         } catch (error) {
-          if (!closePromise && (await isDamaged(connection))) onDamaged?.();
+          if (!closePromise && (await isDamaged(sql))) onDamaged?.();
           throw error;
         }
       }),
-    runInTransaction: (operation) => enqueue(() => executeTransaction(connection, operation)),
+    runInTransaction: (operation) => enqueue(() => executeTransaction(sql, operation)),
     close: () => (closePromise ??= enqueue(() => connection.closeAsync())),
   };
 }

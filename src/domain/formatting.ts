@@ -12,15 +12,9 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
-// The output goes back into number fields, so it has Latin digits and no grouping.
-const NUMBER_OPTIONS = { numberingSystem: 'latn', useGrouping: false };
-const numberFormat = new Intl.NumberFormat(undefined, NUMBER_OPTIONS);
-const oneDecimalFormat = new Intl.NumberFormat(undefined, {
-  ...NUMBER_OPTIONS,
-  minimumFractionDigits: 1,
-});
-const groupedFormat = new Intl.NumberFormat(undefined, { ...NUMBER_OPTIONS, useGrouping: true });
-
+const groupedFormat = new Intl.NumberFormat();
+// Decimals go back into number fields, so they take only the locale's separator and not its digits.
+const DECIMAL_SEPARATOR = groupedFormat.format(1.5).includes(',') ? ',' : '.';
 const NO_BREAK_SPACE = '\u00A0';
 
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
@@ -79,11 +73,11 @@ export function roundNumber(value: number, decimalPlaces: number): number {
 }
 
 export function formatNumber(value: number): string {
-  return numberFormat.format(roundNumber(value, 3)).replace('-', '−');
+  return String(roundNumber(value, 3)).replace('.', DECIMAL_SEPARATOR).replace('-', '−');
 }
 
 export function formatPercent(value: number): string {
-  return `${oneDecimalFormat.format(roundNumber(value, 1))}%`;
+  return `${roundNumber(value, 1).toFixed(1).replace('.', DECIMAL_SEPARATOR)}%`;
 }
 
 export function pluralizeNoun(count: number | null, noun: string): string {

@@ -88,6 +88,17 @@ describe('changing the date', () => {
     });
   });
 
+  test('moves only the treatments that started on the previous date, keeping their duration', () => {
+    const withTreatments = buildDraft({ id: 'hive' }, now, {
+      treatments: [{ durationDays: 14 }, { startDate: '2027-06-01' }],
+    });
+
+    expect(setInspectionDate(withTreatments, '2027-06-10', now).treatments).toMatchObject([
+      { startDate: '2027-06-10', endDate: '2027-06-24' },
+      { startDate: '2027-06-01' },
+    ]);
+  });
+
   test('to the same date changes nothing', () => {
     expect(setInspectionDate(withPrefilledWeather, '2027-06-17', now)).toBe(withPrefilledWeather);
   });

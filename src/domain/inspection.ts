@@ -1,4 +1,5 @@
 import { toCalendarDate, toLocalInstant } from './dates';
+import { moveTreatment } from './treatment';
 import {
   WEATHER_FIELDS,
   type CalendarDate,
@@ -81,11 +82,18 @@ export function listPrefilledWeatherFields(inspection: Inspection): (keyof Weath
   return WEATHER_FIELDS.filter((field) => inspection.prefilledFields.includes(field));
 }
 
-/** Also clears prefilled weather, which described the previous date. */
-export function setInspectedAt(inspection: Inspection, instant: Date): Inspection {
+/** Treatments that started on the previous date move with it, and prefilled weather is cleared. */
+export function setInspectedAt(inspection: Inspection, instant: Date, now: Date): Inspection {
+  const inspectedOn = toCalendarDate(instant);
+  const treatments = inspection.treatments.map((treatment) =>
+    treatment.startDate === inspection.inspectedOn
+      ? moveTreatment(treatment, inspectedOn, toCalendarDate(now))
+      : treatment,
+  );
   const changes: Partial<Inspection> = {
     inspectedAt: instant.toISOString(),
-    inspectedOn: toCalendarDate(instant),
+    inspectedOn,
+    treatments,
   };
   for (const field of listPrefilledWeatherFields(inspection)) changes[field] = null;
   return setFields(inspection, changes);
@@ -101,7 +109,7 @@ export function setInspectionDate(
   const previousInstant = new Date(inspection.inspectedAt);
   const instant = toLocalInstant(date, previousInstant.getHours(), previousInstant.getMinutes());
   instant.setSeconds(previousInstant.getSeconds(), previousInstant.getMilliseconds());
-  return setInspectedAt(inspection, instant > now ? now : instant);
+  return setInspectedAt(inspection, instant > now ? now : instant, now);
 }
 
 /** Drops the draft state and the values that the varroa method hides. */

@@ -28,6 +28,7 @@ interface ReminderPlan {
   upcoming: Reminder[];
   /** The subset of `upcoming` that `scheduled` lacks or lists with another time. */
   unrecorded: Reminder[];
+  /** Removed or moved. Cancelling a moved one dismisses its delivered notification. */
   obsoleteIds: string[];
 }
 
@@ -59,10 +60,10 @@ export function planReminders(
   const isRecorded = ({ reminderId, fireAt }: Reminder): boolean =>
     scheduledTimes.get(reminderId) === fireAt;
   // Android can deliver late, so a reminder that has fallen due is kept until its date changes.
-  const fallenDue = reminders.filter(
-    (reminder) => reminder.fireAt <= currentTime && isRecorded(reminder),
+  const fallenDue = reminders.filter(({ fireAt }) => fireAt <= currentTime);
+  const retainedIds = new Set(
+    [...upcoming, ...fallenDue].filter(isRecorded).map(({ reminderId }) => reminderId),
   );
-  const retainedIds = new Set([...upcoming, ...fallenDue].map(({ reminderId }) => reminderId));
 
   return {
     upcoming,

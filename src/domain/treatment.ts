@@ -45,6 +45,17 @@ export function setEndDate(
   };
 }
 
+/** Moves the start date, and the end date with it. */
+export function moveTreatment(
+  treatment: Treatment,
+  startDate: CalendarDate,
+  today: CalendarDate,
+): Treatment {
+  const dayCount = countDaysBetween(treatment.startDate, startDate);
+  const endDate = treatment.endDate && addCalendarDays(treatment.endDate, dayCount);
+  return setEndDate({ ...treatment, startDate }, endDate, today);
+}
+
 /** Batch number and supplier are not copied: a new pack would be recorded under the old one's. */
 export function applyRecentProduct(
   treatment: Treatment,
@@ -52,10 +63,7 @@ export function applyRecentProduct(
   today: CalendarDate,
 ): Treatment {
   const { product, dose, withdrawalDays } = recent;
-  const endDate =
-    recent.endDate === null
-      ? null
-      : addCalendarDays(treatment.startDate, countDaysBetween(recent.startDate, recent.endDate));
+  const { endDate } = moveTreatment(recent, treatment.startDate, today);
   return setEndDate({ ...treatment, product, dose, withdrawalDays }, endDate, today);
 }
 

@@ -19,7 +19,7 @@ export function useCloseGuard(hasUnsavedChanges: boolean, onClose: () => void): 
     else onClose();
   }
 
-  useSystemBack(requestClose);
+  useSystemBack(isConfirming ? () => setIsConfirming(false) : requestClose);
 
   return {
     requestClose,

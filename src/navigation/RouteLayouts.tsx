@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ModalRouteContext } from '../components/Overlay';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface LayoutProps {
@@ -28,5 +29,9 @@ export function renderScreenLayout({ children }: LayoutProps): ReactElement {
 }
 
 export function renderDialogLayout({ children }: LayoutProps): ReactElement {
-  return <RouteLayout isDialog>{children}</RouteLayout>;
+  return (
+    <RouteLayout isDialog>
+      <ModalRouteContext value>{children}</ModalRouteContext>
+    </RouteLayout>
+  );
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHive } from '../../dev/scenarios/records';
+import { buildHive, buildInspection } from '../../dev/scenarios/records';
 import { createAppDevice, launchApp, renderApp } from '../../test/support/renderApp';
+import { parseLocalTime } from '../../test/support/time';
 import {
   enterText,
   getControl,
@@ -79,4 +80,18 @@ describe('in an open wizard', () => {
 
     expect(getField('Product')).toHaveDisplayValue('Thym');
   });
+});
+
+test('Edit after a tap returns to the open edit of the same inspection', async () => {
+  const device = await renderApp({
+    hives,
+    inspections: [buildInspection(linden, parseLocalTime('2027-06-17 09:00'))],
+  });
+  await pressButtons('Linden', 'Today', 'Notes');
+  await enterText('Notes', 'Unsaved');
+
+  await tapReminder(device, linden);
+  await pressButtons('Today', 'Edit');
+
+  expect(getField('Notes')).toHaveDisplayValue('Unsaved');
 });

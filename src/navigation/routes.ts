@@ -10,8 +10,8 @@ import type { RestoreSource } from '../services/restoreService';
 export type RouteParams = {
   Apiary: { hasBackButton: boolean } | undefined;
   HiveDetail: { hiveId: string; finishedInspectionId?: string };
-  /** Without `edit`, it resumes the hive's draft or starts a new inspection. */
-  Wizard: { hiveId: string; edit?: { inspectionId: string; stepIndex: number } };
+  /** Without `inspectionId`, it resumes the hive's draft or starts a new inspection. */
+  Wizard: { hiveId: string; inspectionId?: string; stepIndex?: number };
   InspectionDetail: { hiveId: string; inspectionId: string };
   QuickVisit: { hiveId?: string; inspectionId?: string };
   ArchivedHives: undefined;

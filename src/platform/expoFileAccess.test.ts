@@ -83,7 +83,7 @@ describe('pickFile', () => {
     getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
 
     expect(await expoFileAccess.pickFile()).toBeNull();
-    expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*' });
+    expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
   });
 
   test('gives the size, and the text without its byte order mark', async () => {

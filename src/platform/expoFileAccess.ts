@@ -72,10 +72,15 @@ export const expoFileAccess: FileAccess = {
 
   async pickFile() {
     // Android providers mislabel MIME types, so the content is validated instead.
-    const [asset] = (await getDocumentAsync({ type: '*/*' })).assets ?? [];
+    const [asset] =
+      (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { sizeBytes: file.size, readText: async () => decodeUtf8(await file.bytes()) };
+    return {
+      sizeBytes: file.size,
+      readText: async () => decodeUtf8(await file.bytes()),
+      deleteCopy: () => file.delete(),
+    };
   },
 
   async printDocument({ html }) {

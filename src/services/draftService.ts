@@ -58,5 +58,6 @@ export function discardDraft({ database }: ServiceContext, draftId: string): Pro
 
 export function moveDraftToNow(context: ServiceContext, draft: Inspection): Promise<void> {
   const writeDraft = createDraftWriter(context, { isStored: true });
-  return writeDraft(setInspectedAt(draft, context.getCurrentTime()));
+  const now = context.getCurrentTime();
+  return writeDraft(setInspectedAt(draft, now, now));
 }

@@ -8,6 +8,8 @@ export interface PickedFile {
   sizeBytes: number;
   /** Drops a byte order mark, and rejects when the file is not valid UTF-8. */
   readText(): Promise<string>;
+  /** Present where the picker hands over a temporary copy, which may be large. */
+  deleteCopy?(): void;
 }
 
 export interface PrintDocument {

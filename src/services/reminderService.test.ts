@@ -98,6 +98,16 @@ describe('the next-check reminder', () => {
     expect(await listPending(services)).toHaveLength(1);
   });
 
+  test('is dismissed from the notification list when the hive is inspected', async () => {
+    const services = await createServices();
+    expect(services.reminderScheduler.advanceClock(3 * DAY_MS)).toHaveLength(1);
+
+    await completeInspection(services, draft, 7);
+    await flushPromises();
+
+    expect(services.reminderScheduler.listDelivered()).toEqual([]);
+  });
+
   test('is scheduled again after the device has dropped it', async () => {
     const services = await createServices();
     await services.reminderScheduler.cancel(hive.id);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createBackupFile } from './backupService';
+import { createBackupFile, saveBackup } from './backupService';
 import {
   pickBackup,
   readSafetyCopy,
@@ -14,6 +14,7 @@ import {
   createTestServices,
   flushPromises,
 } from '../../test/support/createTestDevice';
+import { getBackupSummary } from '../db/backupRepository';
 import { StorageWriteError } from '../db/errors';
 import { BackupError } from '../domain/backup/backupError';
 import { serializeBackup } from '../domain/backup/backupFormat';
@@ -175,6 +176,16 @@ test('a failed restore keeps the previous safety copy', async () => {
   expect((await readSafetyCopy(services)).logbook).toEqual(oldBackup.logbook);
 });
 
+test('after an undo, visits that were backed up still count as backed up', async () => {
+  const services = await createTestServices(oldBackup.logbook);
+  await saveBackup(services);
+  await restoreBackup(services, newBackup, 'file');
+
+  await restoreBackup(services, await readSafetyCopy(services), 'safetyCopy');
+
+  expect((await services.database.runQuery(getBackupSummary)).newVisitCount).toBe(0);
+});
+
 test('only the latest safety copy is kept', async () => {
   const services = await createTestServices(oldBackup.logbook);
 
@@ -206,6 +217,15 @@ test('a file over 100 MB is refused before it is read', async () => {
   await expect(pickBackup(fileAccess)).rejects.toMatchObject({ problem: 'tooLarge' });
 
   expect(fileAccess.pickedFile.readText).not.toHaveBeenCalled();
+});
+
+test("the picker's copy of a refused file is deleted", async () => {
+  const { fileAccess } = await createTestDevice();
+  fileAccess.pickedFile = { sizeBytes: 2_000_000_000, deleteCopy: jest.fn() };
+
+  await expect(pickBackup(fileAccess)).rejects.toThrow(BackupError);
+
+  expect(fileAccess.pickedFile.deleteCopy).toHaveBeenCalledTimes(1);
 });
 
 test('a backup re-saved as Latin-1 is refused, and not restored with damaged accents', async () => {

@@ -22,11 +22,16 @@ export async function pickBackup(
 ): Promise<Backup | null> {
   const file = await fileAccess.pickFile();
   if (!file) return null;
-  if (file.sizeBytes > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) throw new BackupError('tooLarge');
-  const text = await file.readText().catch(() => {
-    throw new BackupError('unreadable');
-  });
-  return parseBackup(text, onProgress);
+  try {
+    if (file.sizeBytes > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE)
+      throw new BackupError('tooLarge');
+    const text = await file.readText().catch(() => {
+      throw new BackupError('unreadable');
+    });
+    return parseBackup(text, onProgress);
+  } finally {
+    file.deleteCopy?.();
+  }
 }
 
 export async function readSafetyCopy(
@@ -51,21 +56,21 @@ export async function restoreBackup(
 ): Promise<void> {
   const { database, fileAccess, reminders } = context;
   const { file } = await createBackupFile(context, scaleProgress(onProgress, 0, 0.35));
-  const previousFileName = (await database.runQuery(getBackupSummary)).safetyCopyFileName;
+  const previousStatus = await database.runQuery(getBackupSummary);
   const safetyCopyFileName = `safety-copy-${createId()}.json`;
   let unusedFileName: string | null = safetyCopyFileName;
   try {
     await fileAccess.writePrivateFile(safetyCopyFileName, file.text);
     await database.runInTransaction(async (sql) => {
       await replaceLogbook(sql, logbook, scaleProgress(onProgress, 0.35, 1));
-      // A safety copy never left the device, so its visits do not count as backed up.
       await updateBackupStatus(sql, {
         safetyCopyFileName,
-        backedUpUntil: source === 'file' ? createdAt : null,
+        backedUpUntil: source === 'file' ? createdAt : previousStatus.safetyCopyBackedUpUntil,
+        safetyCopyBackedUpUntil: previousStatus.backedUpUntil,
         promptDismissedAt: null,
       });
     });
-    unusedFileName = previousFileName;
+    unusedFileName = previousStatus.safetyCopyFileName;
   } finally {
     // A leftover file only wastes space, and must not change the outcome of the restore.
     if (unusedFileName !== null)

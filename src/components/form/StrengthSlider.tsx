@@ -33,18 +33,25 @@ export function StrengthSlider({
 }: StrengthSliderProps): ReactNode {
   const { tw, isStacked } = useTheme();
   const widthRef = useRef(0);
-  const gestureProps = useHorizontalGesture((x) => {
-    const score =
-      RULE.min +
-      findNearestIndex(x, SCORES.length, { left: END_INSET, right: widthRef.current - END_INSET });
-    if (score !== value) onChange(score);
-  });
+  const gestureProps = useHorizontalGesture(
+    (x) => {
+      const score =
+        RULE.min +
+        findNearestIndex(x, SCORES.length, {
+          left: END_INSET,
+          right: widthRef.current - END_INSET,
+        });
+      if (score !== value) onChange(score);
+    },
+    { shouldBlockScrolling: true },
+  );
   // The thumb would half cover the stops beside it.
   const visibleScores = SCORES.filter((score) => value === null || Math.abs(score - value) > 1);
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={RULE.min}
       aria-valuemax={RULE.max}

@@ -127,7 +127,8 @@ CREATE TABLE backupStatus (
   lastSharedAt TEXT,
   promptDismissedAt TEXT,
   backedUpUntil TEXT,
-  safetyCopyFileName TEXT
+  safetyCopyFileName TEXT,
+  safetyCopyBackedUpUntil TEXT
 ) STRICT;
 INSERT INTO backupStatus (id) VALUES (1);
 `;

@@ -11,6 +11,8 @@ export interface BackupStatus {
   promptDismissedAt: Timestamp | null;
   /** The private file that holds the logbook which the last restore replaced. */
   safetyCopyFileName: string | null;
+  /** The `backedUpUntil` of that logbook, which an undo brings back with it. */
+  safetyCopyBackedUpUntil: Timestamp | null;
 }
 
 export interface BackupSummary extends BackupStatus {

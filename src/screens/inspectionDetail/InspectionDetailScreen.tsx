@@ -20,6 +20,7 @@ import { STEP_IDS, type StepId } from '../../domain/wizardSteps';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { PendingScreen } from '../shared/PendingRoutes';
+import { returnToOpenEditor } from '../shared/stackActions';
 
 export function InspectionDetailScreen({
   navigation,
@@ -40,12 +41,18 @@ export function InspectionDetailScreen({
   const isEditable = hive.status === 'active';
 
   function openEditor(stepId: StepId): void {
+    if (returnToOpenEditor(navigation, hiveId, inspectionId)) return;
     if (visit.kind === 'quick') navigation.navigate('QuickVisit', { hiveId, inspectionId });
     else
       navigation.navigate('Wizard', {
         hiveId,
-        edit: { inspectionId, stepIndex: STEP_IDS.indexOf(stepId) },
+        inspectionId,
+        stepIndex: STEP_IDS.indexOf(stepId),
       });
+  }
+
+  function confirmDeletion(): void {
+    if (!returnToOpenEditor(navigation, hiveId, inspectionId)) setIsConfirmingDeletion(true);
   }
 
   const footer = isEditable && (
@@ -56,7 +63,7 @@ export function InspectionDetailScreen({
         variant="danger"
         size="footer"
         flex={1}
-        onPress={() => setIsConfirmingDeletion(true)}
+        onPress={confirmDeletion}
       />
       <Button
         label="Edit"

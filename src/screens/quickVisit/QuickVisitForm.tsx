@@ -97,7 +97,7 @@ export function QuickVisitForm({
       isForm
       title={INSPECTION_KIND_LABELS.quick}
       onBack={requestClose}
-      action={<VisitDateChip controls={controls} />}
+      action={<VisitDateChip inspectedOn={visit.inspectedOn} applyEdit={onUpdateForm} />}
     />
   );
   const footer = (

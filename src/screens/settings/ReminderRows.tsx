@@ -8,40 +8,22 @@ import { toLocalInstant } from '../../domain/dates';
 import { formatTimeOfDay } from '../../domain/formatting';
 import type { Settings } from '../../domain/types';
 import { useAlertStatus } from '../../hooks/useAlertStatus';
+import type { NotificationPermission } from '../../services/reminderScheduler';
+import type { Topic } from '../../theme/palette';
 import { Picker } from '../shared/Pickers';
 
 /** The picker needs a date. This one has no daylight saving change, so every time exists on it. */
 const PICKER_DATE = '2024-01-15';
 const REMINDER_TIME = 'Reminder time';
 
-const PERMISSION_ROWS: Record<'granted' | 'denied', { icon: IconName; title: string }> = {
+const PERMISSION_ROWS: Record<
+  NotificationPermission,
+  { icon: IconName; title: string; topic?: Topic }
+> = {
   granted: { icon: 'bell-check-outline', title: 'Notifications allowed' },
-  denied: { icon: 'bell-off-outline', title: 'Notifications are off' },
+  denied: { icon: 'bell-off-outline', title: 'Notifications are off', topic: 'danger' },
+  undetermined: { icon: 'bell-outline', title: 'Notifications not set up' },
 };
-
-function PermissionRow(): ReactNode {
-  const { permission, openSettings, requestPermission } = useAlertStatus();
-  // iOS has no notification switch for the app until the app has asked once.
-  if (permission === null || permission === 'undetermined') {
-    return (
-      <ListRow
-        icon="bell-outline"
-        title="Notifications not set up"
-        detail="Allow alerts"
-        onPress={requestPermission}
-      />
-    );
-  }
-  return (
-    <ListRow
-      {...PERMISSION_ROWS[permission]}
-      topic={permission === 'denied' ? 'danger' : undefined}
-      detail="Open system settings"
-      trailingIcon="open-in-new"
-      onPress={openSettings}
-    />
-  );
-}
 
 export function ReminderRows({
   onChange,
@@ -49,6 +31,7 @@ export function ReminderRows({
   onChange: (changes: Partial<Settings>) => void;
 }): ReactNode {
   const { reminderHour, reminderMinute } = useSettings();
+  const { permission, openSettings, requestPermission } = useAlertStatus();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -59,7 +42,16 @@ export function ReminderRows({
           detail={formatTimeOfDay(reminderHour, reminderMinute)}
           onPress={() => setIsPickerOpen(true)}
         />
-        <PermissionRow />
+        <ListRow
+          {...PERMISSION_ROWS[permission ?? 'undetermined']}
+          detail="Open system settings"
+          trailingIcon="open-in-new"
+          onPress={openSettings}
+        />
+        {/* iOS has no notification switch for the app until the app has asked once. */}
+        {permission === 'undetermined' && (
+          <ListRow icon="bell-plus-outline" title="Allow alerts" onPress={requestPermission} />
+        )}
       </RowGroup>
       {isPickerOpen && (
         <Picker

@@ -77,6 +77,7 @@ test('a setting survives a restart', async () => {
 test.each([
   ['granted', 'Notifications allowed'],
   ['denied', 'Notifications are off'],
+  ['undetermined', 'Notifications not set up'],
 ])('with permission %s, %j opens system settings', async (permission, status) => {
   const { openSystemSettings } = await openSettings({ permission });
 
@@ -88,7 +89,7 @@ test.each([
 test('an undecided permission can be granted', async () => {
   await openSettings({ permission: 'undetermined' });
 
-  await pressButtons('Notifications not set up');
+  await pressButtons('Allow alerts');
 
   expect(queryButton('Notifications allowed')).toBeOnTheScreen();
 });

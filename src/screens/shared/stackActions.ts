@@ -16,18 +16,30 @@ export function closeHiveRoutes(navigation: StackNavigation, hiveId: string): vo
   navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }
 
+function findEditedInspectionId({ params = {} }: { params?: object }): unknown {
+  return 'inspectionId' in params ? params.inspectionId : undefined;
+}
+
 /**
- * A tapped notification opens on top of a running wizard. Going back to that wizard, and not
- * opening a second one, keeps a single writer per draft. Returns whether there was one.
+ * A tapped notification opens on top of a running editor. Going back to that editor, and not
+ * opening a second one, keeps a single writer per record. Without `inspectionId` it looks for the
+ * wizard of the hive's draft. Returns whether there was an editor to go back to.
  */
-export function returnToOpenWizard(navigation: StackNavigation, hiveId: string): boolean {
+export function returnToOpenEditor(
+  navigation: StackNavigation,
+  hiveId: string,
+  inspectionId?: string,
+): boolean {
   const { routes, index } = navigation.getState();
-  const wizardIndex = routes.findIndex(
+  const editorNames = inspectionId === undefined ? ['Wizard'] : ['Wizard', 'QuickVisit'];
+  const editorIndex = routes.findIndex(
     (route) =>
-      route.name === 'Wizard' && belongsToHive(route, hiveId) && !('edit' in (route.params ?? {})),
+      editorNames.includes(route.name) &&
+      belongsToHive(route, hiveId) &&
+      findEditedInspectionId(route) === inspectionId,
   );
-  if (wizardIndex === -1) return false;
-  navigation.pop(index - wizardIndex);
+  if (editorIndex === -1) return false;
+  if (editorIndex < index) navigation.pop(index - editorIndex);
   return true;
 }
 

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DraftPrompt } from './DraftPrompt';
-import { returnToOpenWizard } from './stackActions';
+import { returnToOpenEditor } from './stackActions';
 import { useServices } from '../../context/DependencyContext';
 import { findDraft } from '../../db/inspectionRepository';
 import type { Inspection } from '../../domain/types';
@@ -31,7 +31,7 @@ export function useStartInspection(): InspectionStarter {
   const startInspection = useCallback(
     (hiveId: string) => {
       Keyboard.dismiss();
-      if (!navigation.isFocused() || returnToOpenWizard(navigation, hiveId)) return;
+      if (!navigation.isFocused() || returnToOpenEditor(navigation, hiveId)) return;
       void database
         .runQuery((sql) => findDraft(sql, hiveId))
         // The wizard reads the draft again, and reports a failure.

@@ -38,6 +38,14 @@ describe('a feeding', () => {
     expect(getRadio('Unit', unit)).toBeChecked();
   });
 
+  test('keeps a unit that the user chose when its type changes', async () => {
+    await openEditor('1:1 syrup', { draft: { feedings: [{ unit: 'kg' }] } });
+
+    await chooseOption('Type', '2:1 syrup');
+
+    expect(getRadio('Unit', 'kg')).toBeChecked();
+  });
+
   test('needs a type and an amount', async () => {
     await openEditor('Add feeding');
 
@@ -120,6 +128,16 @@ describe('a treatment', () => {
     expect(queryButton('End date, No end date')).toBeOnTheScreen();
   });
 
+  test('keeps its own end date when the start date changes', async () => {
+    const device = await openEditor('Formic Pro', {
+      draft: { treatments: [{ endDate: '2027-07-01' }] },
+    });
+
+    await pickDate('Start date', '2027-06-12');
+
+    expect((await saveTreatment(device)).endDate).toBe('2027-07-01');
+  });
+
   test('can have its end date cleared', async () => {
     const device = await openEditor('Formic Pro', {
       draft: { treatments: [{ durationDays: 7, hasReminder: true }] },
@@ -181,6 +199,26 @@ describe('a treatment', () => {
     ].map(([date, treatment]) =>
       buildQuickVisit(linden, parseLocalTime(date), { treatments: [treatment] }),
     );
+
+    test('keeps the recalled duration when the start date changes', async () => {
+      const device = await openEditor('Add treatment', { inspections });
+      await chooseOption('Recent products', 'Thymol');
+
+      await pickDate('Start date', '2027-06-12');
+
+      expect((await saveTreatment(device)).endDate).toBe('2027-06-22');
+    });
+
+    test("keeps a saved treatment's dose when its own product is tapped", async () => {
+      await openEditor('Thymol', {
+        inspections,
+        draft: { treatments: [{ product: 'Thymol', dose: 'Half a tray' }] },
+      });
+
+      await chooseOption('Recent products', 'Thymol');
+
+      expect(getField('Dose')).toHaveDisplayValue('Half a tray');
+    });
 
     test('offers each product once, the latest first', async () => {
       await openEditor('Add treatment', { inspections });

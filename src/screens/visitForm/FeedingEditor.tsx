@@ -11,13 +11,7 @@ import { formatNumber } from '../../domain/formatting';
 import { FEEDING_TYPE_LABELS } from '../../domain/labels';
 import { NUMBER_RULES } from '../../domain/limits';
 import { parseNumber } from '../../domain/numbers';
-import {
-  FEEDING_TYPES,
-  FEEDING_UNITS,
-  type Feeding,
-  type FeedingType,
-  type FeedingUnit,
-} from '../../domain/types';
+import { FEEDING_TYPES, FEEDING_UNITS, type Feeding, type FeedingUnit } from '../../domain/types';
 
 const TYPE_OPTIONS = createOptions(FEEDING_TYPES, FEEDING_TYPE_LABELS, (type) => ({
   graphic: <Icon name={FEEDING_ICONS[type]} color="infoAccent" />,
@@ -36,22 +30,19 @@ interface FeedingEditorProps extends EditorActions {
 export function FeedingEditor({ savedFeeding, onSave, ...actions }: FeedingEditorProps): ReactNode {
   const initialValues = {
     type: savedFeeding?.type ?? null,
-    unit: savedFeeding?.unit ?? 'L',
+    /** Null while the unit is the type's default. */
+    chosenUnit:
+      savedFeeding && savedFeeding.unit !== getDefaultUnit(savedFeeding.type)
+        ? savedFeeding.unit
+        : null,
     amountText: savedFeeding ? formatNumber(savedFeeding.amount) : '',
   };
   const [values, setValues] = useState(initialValues);
   const [submitCount, setSubmitCount] = useState(0);
-  const { type, unit, amountText } = values;
+  const { type, chosenUnit, amountText } = values;
+  const unit = chosenUnit ?? getDefaultUnit(type ?? 'lightSyrup');
   const amount = parseNumber(amountText, NUMBER_RULES.feedingAmount);
   const hasSubmitted = submitCount > 0;
-
-  function changeType(nextType: FeedingType): void {
-    setValues((current) =>
-      current.type === nextType
-        ? current
-        : { ...current, type: nextType, unit: getDefaultUnit(nextType) },
-    );
-  }
 
   function submitFeeding(): void {
     setSubmitCount((count) => count + 1);
@@ -72,7 +63,7 @@ export function FeedingEditor({ savedFeeding, onSave, ...actions }: FeedingEdito
         columnCount={2}
         options={TYPE_OPTIONS}
         value={type}
-        onChange={changeType}
+        onChange={(nextType) => setValues((current) => ({ ...current, type: nextType }))}
         error={hasSubmitted && type === null ? 'Choose a type of feed.' : undefined}
       />
       <QuantityControl
@@ -92,7 +83,7 @@ export function FeedingEditor({ savedFeeding, onSave, ...actions }: FeedingEdito
         label="Unit"
         options={UNIT_OPTIONS}
         value={unit}
-        onChange={(nextUnit) => setValues((current) => ({ ...current, unit: nextUnit }))}
+        onChange={(nextUnit) => setValues((current) => ({ ...current, chosenUnit: nextUnit }))}
       />
     </EditorFrame>
   );

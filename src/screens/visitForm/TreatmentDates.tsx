@@ -9,7 +9,7 @@ import { useToday } from '../../context/TodayProvider';
 import { countDaysBetween } from '../../domain/dates';
 import { formatCount, formatDate, joinDetails } from '../../domain/formatting';
 import { NO_END_DATE, TREATMENT_FIELD_LABELS } from '../../domain/labels';
-import { hasFutureEndDate, setEndDate } from '../../domain/treatment';
+import { hasFutureEndDate, moveTreatment, setEndDate } from '../../domain/treatment';
 import type { CalendarDate, Treatment } from '../../domain/types';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DatePicker } from '../shared/Pickers';
@@ -34,8 +34,19 @@ export function TreatmentDates({ treatment, onChange, error }: TreatmentDatesPro
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<'startDate' | 'endDate' | null>(null);
   const { startDate, endDate, hasReminder } = treatment;
+  const [ownEndDate, setOwnEndDate] = useState(endDate);
+
+  /** An end date that the user did not set came from a recalled duration, so it follows the start. */
+  function changeStartDate(date: CalendarDate): void {
+    onChange((current) =>
+      current.endDate === ownEndDate
+        ? { ...current, startDate: date }
+        : moveTreatment(current, date, today),
+    );
+  }
 
   function changeEndDate(date: CalendarDate | null): void {
+    setOwnEndDate(date);
     onChange((current) => setEndDate(current, date, today));
   }
 
@@ -76,7 +87,7 @@ export function TreatmentDates({ treatment, onChange, error }: TreatmentDatesPro
         <DatePicker
           title={TREATMENT_FIELD_LABELS.startDate}
           date={startDate}
-          onPick={(date) => onChange((current) => ({ ...current, startDate: date }))}
+          onPick={changeStartDate}
           onClose={() => setOpenPicker(null)}
         />
       )}

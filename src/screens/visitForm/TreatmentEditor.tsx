@@ -48,7 +48,9 @@ export function TreatmentEditor({
 
   function chooseRecentProduct(product: string): void {
     const recent = recentProducts.data?.find((candidate) => candidate.product === product);
-    if (!recent) return;
+    // A stray tap on a saved treatment's own product must not overwrite its dose and dates.
+    const isSavedProduct = product === initialTreatment.product && product === treatment.product;
+    if (!recent || isSavedProduct) return;
     setValues((current) => applyRecentProduct(current, recent, today));
     setWithdrawalText(String(recent.withdrawalDays ?? ''));
   }

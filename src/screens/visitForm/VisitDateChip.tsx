@@ -15,17 +15,17 @@ import type { CalendarDate } from '../../domain/types';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DatePicker } from '../shared/Pickers';
 
-export function VisitDateChip({
-  controls: { form, applyEdit },
-}: {
-  controls: FormControls;
-}): ReactNode {
+export interface VisitDateChipProps extends Pick<FormControls, 'applyEdit'> {
+  inspectedOn: CalendarDate;
+}
+
+export function VisitDateChip({ inspectedOn, applyEdit }: VisitDateChipProps): ReactNode {
   const { tw, isStacked } = useTheme();
   const { getCurrentTime } = useDependencies();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [error, setError] = useState<string>();
-  const label = formatDateOrToday(form.inspection.inspectedOn, today);
+  const label = formatDateOrToday(inspectedOn, today);
 
   function handlePick(date: CalendarDate): void {
     // The picker's maximum date is not enforced by every Android picker.
@@ -51,7 +51,7 @@ export function VisitDateChip({
       {isPickerOpen && (
         <DatePicker
           title="Date of visit"
-          date={form.inspection.inspectedOn}
+          date={inspectedOn}
           maxDate={today}
           onPick={handlePick}
           onClose={() => setIsPickerOpen(false)}

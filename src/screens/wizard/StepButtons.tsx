@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { Wizard } from './useWizard';
 import { Button, ButtonRow } from '../../components/Button';
 
 interface StepButtonsProps {
-  wizard: Wizard;
+  returnsToFinish: boolean;
+  /** Present when a saved inspection is being edited. */
+  onSaveChanges?: () => void;
   onChangeStep: (direction: 'next' | 'back') => void;
 }
 
 export function StepButtons({
-  wizard: { state, isEditing, saveChanges },
+  returnsToFinish,
+  onSaveChanges,
   onChangeStep,
 }: StepButtonsProps): ReactNode {
   return (
@@ -22,13 +24,15 @@ export function StepButtons({
         onPress={() => onChangeStep('back')}
       />
       <Button
-        label={state.returnsToFinish ? 'Done' : 'Next'}
-        variant={isEditing ? 'secondary' : 'primary'}
+        label={returnsToFinish ? 'Done' : 'Next'}
+        variant={onSaveChanges ? 'secondary' : 'primary'}
         size="footer"
-        flex={isEditing ? 1 : 2.2}
+        flex={onSaveChanges ? 1 : 2.2}
         onPress={() => onChangeStep('next')}
       />
-      {isEditing && <Button label="Save changes" size="footer" flex={2.4} onPress={saveChanges} />}
+      {onSaveChanges && (
+        <Button label="Save changes" size="footer" flex={2.4} onPress={onSaveChanges} />
+      )}
     </ButtonRow>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { FinishView } from './FinishView';
 import { StepButtons } from './StepButtons';
-import { StepHeading, StepProgress } from './StepProgress';
-import { VisitDateChip } from '../visitForm/VisitDateChip';
+import { StepHeading } from './StepProgress';
 import { BroodStep } from './steps/BroodStep';
 import { CareStep } from './steps/CareStep';
 import { ConditionsStep } from './steps/ConditionsStep';
@@ -16,11 +16,12 @@ import { StrengthStep } from './steps/StrengthStep';
 import { VarroaStep } from './steps/VarroaStep';
 import { useAutoAdvance } from './useAutoAdvance';
 import type { Wizard } from './useWizard';
+import { WizardHeader } from './WizardHeader';
 import { SaveErrorBanner } from '../../components/Banner';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { playLightImpact } from '../../components/haptics';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { STEP_IDS, type StepId } from '../../domain/wizardSteps';
 import { useSystemBack } from '../../hooks/useSystemBack';
@@ -53,20 +54,22 @@ export function WizardFrame({
   const { state, dispatch, controls, retrySave } = wizard;
   const stepId = STEP_IDS[state.stepIndex];
 
-  function requestClose(): void {
+  // Stable callbacks let the header and footer skip rendering when a value changes.
+  const applyEdit = useLatestCallback(controls.applyEdit);
+  const saveChanges = useLatestCallback(wizard.saveChanges);
+  const requestClose = useLatestCallback(() => {
     Keyboard.dismiss();
     void wizard.canCloseSafely().then((isSafe) => {
       if (!isSafe) setIsConfirmingClose(true);
       else if (navigation.isFocused()) navigation.pop();
     });
-  }
-
-  function changeStep(direction: 'next' | 'back'): void {
+  });
+  const changeStep = useLatestCallback((direction: 'next' | 'back') => {
     playLightImpact();
     Keyboard.dismiss();
-    if (direction === 'back' && state.stepIndex === 0) requestClose();
+    if (direction === 'back' && state.stepIndex === 0 && !state.returnsToFinish) requestClose();
     else dispatch({ type: direction });
-  }
+  });
 
   useSystemBack(() => changeStep('back'));
   useAutoAdvance(state.canAutoAdvance, () => changeStep('next'));
@@ -85,21 +88,24 @@ export function WizardFrame({
 
   const Step = STEP_COMPONENTS[stepId];
   const header = (
-    <>
-      <ScreenHeader
-        isForm
-        isTitleSmall
-        title={hiveName}
-        onBack={requestClose}
-        action={<VisitDateChip controls={controls} />}
-      />
-      <StepProgress stepId={stepId} />
-    </>
+    <WizardHeader
+      hiveName={hiveName}
+      stepId={stepId}
+      inspectedOn={state.form.inspection.inspectedOn}
+      applyEdit={applyEdit}
+      onClose={requestClose}
+    />
   );
   const footer = (
     <>
       {retrySave && <SaveErrorBanner onRetry={retrySave} />}
-      <StepButtons wizard={wizard} onChangeStep={changeStep} />
+      <StepButtons
+        returnsToFinish={state.returnsToFinish}
+        onSaveChanges={wizard.isEditing ? saveChanges : undefined}
+        onChangeStep={changeStep}
+      />
+      {/* This step has no required field, so the second half of a double tap would skip it. */}
+      {stepId === 'care' && <DoubleTapGuard />}
     </>
   );
   return (

@@ -154,15 +154,18 @@ describe('Finish', () => {
     }
   });
 
-  test('opens the step of a row, and returns from it in one tap', async () => {
-    await renderWizardStep('finish');
+  test.each(['Done', 'Back'])(
+    'opens the step of a row, and returns from it with %j',
+    async (button) => {
+      await renderWizardStep('finish');
 
-    await pressButtons('4 frames of honey');
-    await enterText('Honey frames', '5');
-    await pressButtons('Done');
+      await pressButtons('4 frames of honey');
+      await enterText('Honey frames', '5');
+      await pressButtons(button);
 
-    expect(queryButton('5 frames of honey')).toBeOnTheScreen();
-  });
+      expect(queryButton('5 frames of honey')).toBeOnTheScreen();
+    },
+  );
 
   test('saves one inspection and one reminder when "7 days" is tapped twice', async () => {
     const { storage, reminderScheduler } = await renderWizardStep('finish');

@@ -8,35 +8,40 @@ import type { SqlExecutor } from '../../db/database';
 import { findPreviousInspection, isLatestInspection } from '../../db/historyRepository';
 import { getHive } from '../../db/hiveRepository';
 import { findDraft, getInspection } from '../../db/inspectionRepository';
+import { useForegroundListener } from '../../hooks/useForegroundListener';
 import { useInitialQuery, useQuery } from '../../hooks/useQuery';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
 import { prepareDraft } from '../../services/draftService';
 import { PendingScreen } from '../shared/PendingRoutes';
 import { CareEditor, type CareEntry } from '../visitForm/CareEditor';
 
-interface LoadedWizardProps extends WizardStart {
+interface WizardData extends WizardStart {
   hiveName: string;
+}
+
+interface LoadedWizardProps extends WizardData {
+  onRestart: () => void;
 }
 
 async function loadWizard(
   sql: SqlExecutor,
-  { hiveId, edit }: RouteParams['Wizard'],
+  { hiveId, inspectionId, stepIndex }: RouteParams['Wizard'],
   now: Date,
-): Promise<LoadedWizardProps> {
+): Promise<WizardData> {
   const [hive, storedInspection] = await Promise.all([
     getHive(sql, hiveId),
-    edit ? getInspection(sql, edit.inspectionId) : findDraft(sql, hiveId),
+    inspectionId ? getInspection(sql, inspectionId) : findDraft(sql, hiveId),
   ]);
   const inspection = storedInspection ?? (await prepareDraft(sql, hive, now));
   return {
     hiveName: hive.name,
     inspection,
-    stepIndex: edit?.stepIndex ?? inspection.stepIndex,
+    stepIndex: stepIndex ?? inspection.stepIndex,
     isStored: storedInspection !== null,
   };
 }
 
-function LoadedWizard({ hiveName, ...start }: LoadedWizardProps): ReactNode {
+function LoadedWizard({ hiveName, onRestart, ...start }: LoadedWizardProps): ReactNode {
   const wizard = useWizard(start);
   const [careEntry, setCareEntry] = useState<CareEntry | null>(null);
   const { id, hiveId, inspectedAt } = wizard.state.form.inspection;
@@ -53,6 +58,11 @@ function LoadedWizard({ hiveName, ...start }: LoadedWizardProps): ReactNode {
       [hiveId, id, inspectedAt],
     ),
   );
+
+  // A wizard that was opened and then pocketed must not keep that hour's time and weather.
+  useForegroundListener(() => {
+    if (wizard.isBlank) onRestart();
+  });
 
   if (!history.data) return <PendingScreen query={history} />;
   if (careEntry)
@@ -76,5 +86,6 @@ export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
   // Gloves cannot unlock a phone. Deactivation rejects when Android has destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const query = useInitialQuery((sql) => loadWizard(sql, route.params, getCurrentTime()));
-  return query.data ? <LoadedWizard {...query.data} /> : <PendingScreen query={query} />;
+  if (!query.data) return <PendingScreen query={query} />;
+  return <LoadedWizard key={query.data.inspection.id} {...query.data} onRestart={query.reload} />;
 }

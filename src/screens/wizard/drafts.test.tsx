@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDraft } from '../../../dev/scenarios/records';
 import { renderApp, restartApp } from '../../../test/support/renderApp';
-import { parseLocalTime } from '../../../test/support/time';
+import { DAY_MS, parseLocalTime } from '../../../test/support/time';
 import {
   chooseOption,
   enterText,
@@ -10,6 +10,7 @@ import {
   getField,
   getRadio,
   pressButtons,
+  returnToForeground,
   SAVE_ERROR,
   waitUntilIdle,
 } from '../../../test/support/user';
@@ -21,6 +22,17 @@ test('no draft is created before the first change', async () => {
   await pressButtons('Inspect Linden', 'Next', 'Close');
 
   expect(storage.countRows('inspections')).toBe(0);
+});
+
+test('a wizard left blank overnight is dated the day on which it is filled in', async () => {
+  const device = await renderApp({ hives: [linden] });
+  await pressButtons('Inspect Linden');
+  device.reminderScheduler.advanceClock(DAY_MS);
+
+  await returnToForeground();
+  await chooseOption('Queen status', 'Queen seen');
+
+  expect((await readNewestInspection(device)).inspectedOn).toBe('2027-06-18');
 });
 
 test('closing the wizard keeps the draft and its step', async () => {

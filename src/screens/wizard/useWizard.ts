@@ -36,6 +36,8 @@ export interface Wizard {
   dispatch: Dispatch<WizardAction>;
   controls: FormControls;
   isEditing: boolean;
+  /** Nothing has been entered, so no draft exists yet. */
+  isBlank: boolean;
   finishInspection: (reminderDays: ReminderDays | null) => void;
   saveChanges: () => void;
   /** Present while a failed write can be repeated. */
@@ -56,8 +58,9 @@ export function useWizard(start: WizardStart): Wizard {
   const [submittedState, setSubmittedState] = useState<WizardState>();
   const { form, stepIndex, submitCount } = state;
   const isEditing = start.inspection.status === 'complete';
+  const isBlank = !start.isStored && form.inspection === start.inspection;
   const autosave = useAutosave(form.inspection, stepIndex, {
-    isEnabled: !isEditing && (start.isStored || form.inspection !== start.inspection),
+    isEnabled: !isEditing && !isBlank,
     isStored: start.isStored,
   });
   const submission = useSaveAction();
@@ -78,6 +81,7 @@ export function useWizard(start: WizardStart): Wizard {
     state,
     dispatch,
     isEditing,
+    isBlank,
     controls: {
       form,
       errors: submitCount > 0 ? validateVisitForm(form) : validateEnteredText(form),

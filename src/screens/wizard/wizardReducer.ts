@@ -91,6 +91,7 @@ export function reduceWizard(state: WizardState, action: WizardAction): WizardSt
     case 'next':
       return advanceStep(state);
     case 'back':
+      if (state.returnsToFinish) return advanceStep(state);
       return openStep(state, Math.max(state.stepIndex - 1, 0));
     case 'showFirstError':
       return openFirstInvalidStep(state);

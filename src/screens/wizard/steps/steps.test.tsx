@@ -100,7 +100,7 @@ describe('the strength slider', () => {
   /** At this width the stops are 30 dp apart, from x = 32. */
   async function renderSlider() {
     await renderWizardStep('strength', { inspections });
-    const slider = screen.getByRole('slider');
+    const slider = screen.getByRole('adjustable');
     fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 334 } } });
     return slider;
   }
