@@ -21,7 +21,13 @@ import {
 } from '../visitDescriptions';
 import { renderHtml, type HtmlValue } from './html';
 import { renderChart } from './printChart';
-import { renderDocument, renderLines, renderTable, type PrintColumn } from './printLayout';
+import {
+  renderDocument,
+  createColumn,
+  type PrintLine,
+  renderTable,
+  type PrintColumn,
+} from './printLayout';
 
 interface HiveReport {
   hive: Hive;
@@ -33,13 +39,11 @@ interface HiveReport {
   today: CalendarDate;
 }
 
-type Line = string | null | false;
-
-function formatFrames(frameCount: number | null): Line {
+function formatFrames(frameCount: number | null): PrintLine {
   return frameCount !== null && formatCount(frameCount, 'frame');
 }
 
-function listCareLines({ feedings, treatments, harvestKg, inspectedOn }: Inspection): Line[] {
+function listCareLines({ feedings, treatments, harvestKg, inspectedOn }: Inspection): PrintLine[] {
   return [
     ...feedings.map(describeFeeding),
     ...treatments.map((treatment) =>
@@ -51,42 +55,35 @@ function listCareLines({ feedings, treatments, harvestKg, inspectedOn }: Inspect
   ];
 }
 
-function createColumn(
-  header: string,
-  widthPercent: number,
-  listLines: (visit: Inspection) => Line[],
-): PrintColumn<Inspection> {
-  return { header, widthPercent, renderCell: (visit) => renderLines(listLines(visit)) };
-}
-
 function createColumns({ tempUnit, miteThreshold }: Settings): PrintColumn<Inspection>[] {
   return [
-    createColumn('Date', 12.5, ({ inspectedOn }) => [formatDate(inspectedOn, null)]),
-    createColumn('Queen', 12, ({ queenStatus, queenCells }) => [
+    createColumn('Date', 11.5, ({ inspectedOn }) => [formatDate(inspectedOn, null)]),
+    createColumn('Queen', 11, ({ queenStatus, queenCells }) => [
       queenStatus ? QUEEN_STATUS_SUMMARIES[queenStatus] : INSPECTION_KIND_LABELS.quick,
       queenCells !== null && queenCells > 0 && formatCount(queenCells, 'cell'),
     ]),
-    createColumn('Brood', 10.5, (visit) => [
+    createColumn('Brood', 10, (visit) => [
       formatFieldValue(visit, 'broodPattern', tempUnit),
       formatFrames(visit.broodFrames),
     ]),
-    createColumn('Honey and pollen', 11, ({ honeyFrames, pollenLevel }) => [
+    createColumn('Honey and pollen', 14, ({ honeyFrames, pollenLevel }) => [
       formatFrames(honeyFrames),
       pollenLevel && describePollen(pollenLevel),
     ]),
-    createColumn('Strength and bees', 10.5, ({ strength, beeFrames }) => [
+    createColumn('Strength and bees', 10, ({ strength, beeFrames }) => [
       strength !== null && `${strength} of 10`,
       formatFrames(beeFrames),
     ]),
-    createColumn('Varroa', 12.5, (visit) => {
+    createColumn('Varroa', 12, (visit) => {
       const mites = describeMiteCount(visit, miteThreshold);
       return mites ? [mites.text, formatFieldValue(visit, 'varroaMethod', tempUnit)] : [];
     }),
-    createColumn('Temperament and weather', 14, (visit) => [
+    createColumn('Temperament and weather', 15.5, (visit) => [
       formatFieldValue(visit, 'temperament', tempUnit),
-      describeWeather(visit, tempUnit),
+      describeWeather({ ...visit, wind: null }, tempUnit),
+      describeWeather({ ...visit, weatherCondition: null, temperatureC: null }, tempUnit),
     ]),
-    createColumn('Feeding, treatment and harvest', 17, listCareLines),
+    createColumn('Feeding, treatment and harvest', 16, listCareLines),
   ];
 }
 

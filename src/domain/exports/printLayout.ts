@@ -2,17 +2,20 @@ import { formatDate } from '../formatting';
 import type { CalendarDate } from '../types';
 import { renderHtml, type Html, type HtmlValue } from './html';
 
+export type PrintLine = string | null | false;
+
 export interface PrintColumn<Row> {
   header: string;
   widthPercent: number;
-  renderCell: (row: Row) => HtmlValue;
+  /** An empty line is left out. */
+  listLines: (row: Row) => PrintLine[];
 }
 
 // No page size is set, so the same document fills A4 and Letter.
 const STYLE_SHEET = renderHtml`
 @page { margin: 14mm; }
 * { box-sizing: border-box; }
-body { margin: 0; color: #000; background: #fff; font: 9pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; color: #000; background: #fff; font: 8.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 8mm; padding-bottom: 2.5mm; border-bottom: 1.5pt solid #000; }
 header p { margin: 0; text-align: right; white-space: nowrap; }
 h1 { margin: 0; font-size: 20pt; line-height: 1.15; }
@@ -34,8 +37,15 @@ td:first-child { font-weight: 600; }
 .note td { padding-top: 0; font-style: italic; white-space: pre-line; }
 `;
 
-/** Each non-empty value on a line of its own. */
-export function renderLines(lines: readonly (string | null | false)[]): Html[] {
+export function createColumn<Row>(
+  header: string,
+  widthPercent: number,
+  listLines: PrintColumn<Row>['listLines'],
+): PrintColumn<Row> {
+  return { header, widthPercent, listLines };
+}
+
+function renderLines(lines: readonly PrintLine[]): Html[] {
   return lines.filter(Boolean).map((line) => renderHtml`<div>${line}</div>`);
 }
 
@@ -49,7 +59,9 @@ export function renderTable<Row>(
     ({ header, widthPercent }) => renderHtml`<th style="width:${widthPercent}%">${header}</th>`,
   );
   const rowGroups = rows.map((row) => {
-    const cells = columns.map(({ renderCell }) => renderHtml`<td>${renderCell(row)}</td>`);
+    const cells = columns.map(
+      ({ listLines }) => renderHtml`<td>${renderLines(listLines(row))}</td>`,
+    );
     const note = getNote?.(row) ?? '';
     const noteRow =
       note !== '' &&

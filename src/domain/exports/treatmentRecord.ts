@@ -5,7 +5,7 @@ import { calculateWithdrawalEnd } from '../treatment';
 import { describeWithdrawal } from '../treatmentDetails';
 import type { CalendarDate, Treatment } from '../types';
 import { createCsv, type CsvColumn } from './csv';
-import { renderDocument, renderTable, type PrintColumn } from './printLayout';
+import { createColumn, renderDocument, renderTable, type PrintColumn } from './printLayout';
 
 /** A treatment with the hive that received it. */
 export interface TreatmentEntry extends Treatment {
@@ -40,39 +40,20 @@ export function formatHiveName({ hiveName, isHiveArchived }: TreatmentEntry): st
 }
 
 const PRINT_COLUMNS: PrintColumn<TreatmentEntry>[] = [
-  { header: 'Hive', widthPercent: 10.5, renderCell: formatHiveName },
-  { header: 'Yard', widthPercent: 10, renderCell: ({ yardName }) => yardName },
-  {
-    header: TREATMENT_FIELD_LABELS.product,
-    widthPercent: 11.5,
-    renderCell: ({ product }) => product,
-  },
-  {
-    header: TREATMENT_FIELD_LABELS.batchNumber,
-    widthPercent: 10,
-    renderCell: ({ batchNumber }) => batchNumber,
-  },
-  {
-    header: TREATMENT_FIELD_LABELS.supplier,
-    widthPercent: 11,
-    renderCell: ({ supplier }) => supplier,
-  },
-  { header: TREATMENT_FIELD_LABELS.dose, widthPercent: 9.5, renderCell: ({ dose }) => dose },
-  {
-    header: TREATMENT_FIELD_LABELS.startDate,
-    widthPercent: 12.5,
-    renderCell: ({ startDate }) => formatDate(startDate, null),
-  },
-  {
-    header: TREATMENT_FIELD_LABELS.endDate,
-    widthPercent: 12.5,
-    renderCell: ({ endDate }) => (endDate === null ? NO_END_DATE : formatDate(endDate, null)),
-  },
-  {
-    header: WITHDRAWAL_PERIOD,
-    widthPercent: 12.5,
-    renderCell: (entry) => describeWithdrawal(entry, null),
-  },
+  createColumn('Hive', 13, (entry) => [formatHiveName(entry)]),
+  createColumn('Yard', 13, ({ yardName }) => [yardName]),
+  createColumn('Product and dose', 17, ({ product, dose }) => [product, dose]),
+  createColumn('Batch and supplier', 20, ({ batchNumber, supplier }) => [
+    batchNumber && `Batch ${batchNumber}`,
+    supplier,
+  ]),
+  createColumn(TREATMENT_FIELD_LABELS.startDate, 12, ({ startDate }) => [
+    formatDate(startDate, null),
+  ]),
+  createColumn(TREATMENT_FIELD_LABELS.endDate, 12, ({ endDate }) => [
+    endDate === null ? NO_END_DATE : formatDate(endDate, null),
+  ]),
+  createColumn(WITHDRAWAL_PERIOD, 13, (entry) => [describeWithdrawal(entry, null)]),
 ];
 
 export function createTreatmentCsv(
