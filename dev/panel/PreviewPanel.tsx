@@ -45,6 +45,8 @@ function resetPreview(): void {
 }
 
 export function PreviewPanel({ device }: { device: PreviewDevice }): ReactNode {
+  // The scheduler is mutable, so the React Compiler must not cache what is read from it.
+  'use no memo';
   const { scheduler } = device;
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const isWide = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;

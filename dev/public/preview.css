@@ -55,7 +55,7 @@ html {
 }
 .preview button {
   min-height: 40px;
-  padding: 0 14px;
+  padding: 0 11px;
   border: 1px solid var(--outline);
   border-radius: 20px;
   background: none;

@@ -3,7 +3,7 @@ import type { Tour } from './tour';
 export const HIVE_TOURS: Tour[] = [
   {
     name: 'first-run',
-    isFreshInstall: true,
+    scenario: '',
     async run(app, capture) {
       await capture('apiary', 'No hives yet');
       await app.tapButtons('Menu');
@@ -45,6 +45,15 @@ export const HIVE_TOURS: Tour[] = [
       await capture('archived-failed-write', 'Retry');
       await app.tapButtons(/^Bramble/);
       await capture('archived-hive', 'Archived');
+    },
+  },
+  {
+    name: 'many-hives',
+    scenario: 'baseline',
+    async run(app, capture) {
+      await capture('search-and-backup-prompt', 'Back up');
+      await app.getField('Search hives').fill('zz');
+      await capture('no-match', 'No hives found');
     },
   },
   {

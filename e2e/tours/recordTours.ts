@@ -40,7 +40,7 @@ export const RECORD_TOURS: Tour[] = [
   },
   {
     name: 'start-up',
-    isFreshInstall: true,
+    scenario: '',
     async run(app, capture) {
       // A second tab holds the database's file lock, so this one cannot open it.
       const url = app.page.url();

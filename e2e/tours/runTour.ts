@@ -22,7 +22,7 @@ export async function runTour(
 ) {
   await app.page.setViewportSize(device.viewport);
   await app.setSafeArea(device.insets);
-  await app.open(`?fontScale=${fontScale}${tour.isFreshInstall ? '' : `&scenario=${scenario}`}`);
+  await app.open(`?fontScale=${fontScale}&scenario=${tour.scenario ?? scenario}`);
   let stateIndex = 0;
   await tour.run(app, async (stateName, visibleText) => {
     await expect(app.getText(visibleText)).toBeVisible();

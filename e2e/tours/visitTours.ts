@@ -1,4 +1,5 @@
 import type { Tour } from './tour';
+import { enterMinimalVisit } from '../support/visits';
 
 export const VISIT_TOURS: Tour[] = [
   {
@@ -50,6 +51,14 @@ export const VISIT_TOURS: Tour[] = [
       await capture('finish', 'No reminder');
       await app.tapButtons('7 days');
       await capture('next-hive', 'Not yet inspected today');
+      await app.tapButtons(/^Next hive/);
+      await enterMinimalVisit(app);
+      await app.tapButtons('Back');
+      await capture('prefilled-weather', /^Filled in from/);
+      await app.tapButtons('Today');
+      await app.tapRadio('Day', 'June 1');
+      await app.tapButtons('Done', 'Next');
+      await capture('finish-back-dated', 'Save inspection');
     },
   },
   {

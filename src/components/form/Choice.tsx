@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable';
 
 const VARIANT_CLASSES = {
   /** The graphic, the text and a check mark in a line. */
-  row: 'min-h-16 flex-row items-center gap-2.5 px-3 py-2',
+  row: 'min-h-16 flex-row items-center gap-2 px-3 py-2',
   /** The graphic above centred text, with a check mark in the corner. */
   card: 'items-center justify-center gap-1.5 px-2 py-3',
   /** A small card with no check mark. */
@@ -87,7 +87,7 @@ export function Choice({
         )}
       />
       {graphic}
-      <View style={isRow ? tw`flex-1` : tw`max-w-full`}>
+      <View style={isRow ? tw.style('flex-1', columnCount === 1 && 'pl-1') : tw`max-w-full`}>
         <Text
           variant={variant === 'tile' && graphic ? 'compactStrong' : labelVariant}
           classes={textClasses}
@@ -100,8 +100,15 @@ export function Choice({
           </Text>
         )}
       </View>
+      {/* In a half-width row the mark takes no space, so that selecting does not rewrap the label. */}
       {isSelected && hasCheckMark && (
-        <View style={isRow ? tw`-ml-2` : tw`absolute right-2.5 top-2.5`}>
+        <View
+          style={
+            isRow
+              ? tw.style(columnCount !== 1 && 'absolute right-1.5')
+              : tw`absolute right-2.5 top-2.5`
+          }
+        >
           <Icon name="check-circle" size={22} />
         </View>
       )}

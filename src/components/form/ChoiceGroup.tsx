@@ -80,6 +80,7 @@ export function ChoiceGroup<Value extends string | number>({
           <Choice
             key={optionValue}
             {...content}
+            graphic={isCramped ? undefined : content.graphic}
             variant={variant}
             isSelected={optionValue === value}
             isClearable={onClear !== undefined}

@@ -20,7 +20,7 @@ const OUTLINE = {
 
 /** The strength score inside a hexagon whose outline fills in proportion to it. */
 export function StrengthBadge({ strength }: { strength: number | null }): ReactNode {
-  const { tw, colors } = useTheme();
+  const { tw, colors, isStacked } = useTheme();
   return (
     <View style={[tw`items-center justify-center`, { width: SIZE, height: SIZE }]}>
       <Svg aria-hidden width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
@@ -33,7 +33,7 @@ export function StrengthBadge({ strength }: { strength: number | null }): ReactN
           />
         )}
       </Svg>
-      <Text variant="headline">{strength ?? '–'}</Text>
+      <Text variant={isStacked ? 'captionStrong' : 'headline'}>{strength ?? '–'}</Text>
     </View>
   );
 }

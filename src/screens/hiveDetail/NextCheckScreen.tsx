@@ -44,6 +44,7 @@ export function NextCheckScreen({ navigation, route }: ScreenProps<'NextCheck'>)
       >
         <Text variant="body" color="textMuted">{`When will you next open ${name}?`}</Text>
         <IntervalButtons
+          isInDialog
           startDate={today}
           onChoose={(dayCount) => saveNextCheck(addCalendarDays(today, dayCount))}
         />

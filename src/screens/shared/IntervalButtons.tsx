@@ -12,11 +12,16 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 interface IntervalButtonsProps {
   startDate: CalendarDate;
+  isInDialog?: boolean;
   onChoose: (dayCount: ReminderDays) => void;
 }
 
 /** The 3, 7 and 14 day buttons, each with the date that it leads to. */
-export function IntervalButtons({ startDate, onChoose }: IntervalButtonsProps): ReactNode {
+export function IntervalButtons({
+  startDate,
+  isInDialog,
+  onChoose,
+}: IntervalButtonsProps): ReactNode {
   const { tw, isNarrow, isStacked } = useTheme();
   const today = useToday();
   return (
@@ -42,7 +47,7 @@ export function IntervalButtons({ startDate, onChoose }: IntervalButtonsProps): 
               !isStacked && 'flex-1',
             )}
           >
-            <Text variant={isNarrow ? 'title' : 'headline'} color="onPrimary">
+            <Text variant={isNarrow || isInDialog ? 'title' : 'headline'} color="onPrimary">
               {label}
             </Text>
             <Text variant="caption" color="onPrimary" classes="text-center">

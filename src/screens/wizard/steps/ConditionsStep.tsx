@@ -72,7 +72,7 @@ export function ConditionsStep({ controls, previous }: StepProps): ReactNode {
       />
       <ChoiceGroup
         label={INSPECTION_FIELD_LABELS.weatherCondition}
-        hint={prefilledFields.length > 0 ? 'Filled in from your last inspection' : undefined}
+        hint={prefilledFields.length > 0 ? 'Filled in from the last hive' : undefined}
         variant="tile"
         columnCount={isNarrow ? 3 : 5}
         options={WEATHER_OPTIONS}
