@@ -181,6 +181,25 @@ describe('a treatment', () => {
     });
   });
 
+  test('is autosaved while it is being entered', async () => {
+    const device = await openEditor('Add treatment');
+
+    await enterText('Product', 'Thymol');
+
+    expect((await readNewestInspection(device)).treatments).toMatchObject([{ product: 'Thymol' }]);
+  });
+
+  test('returns to its earlier values when the changes are discarded', async () => {
+    const device = await openEditor('Formic Pro', { draft: { treatments: [{}] } });
+    await enterText('Product', 'Thymol');
+
+    await pressButtons('Close', 'Discard');
+
+    expect((await readNewestInspection(device)).treatments).toMatchObject([
+      { product: 'Formic Pro' },
+    ]);
+  });
+
   test('is not lost to the Back button without a question', async () => {
     await openEditor('Add treatment');
     await enterText('Product', 'Thymol');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { FeedingEditor } from './FeedingEditor';
 import { changeFields, type FormControls } from './formControls';
@@ -19,23 +19,33 @@ interface CareEditorProps {
   onClose: () => void;
 }
 
-/** Replaces the visit's own view, within its route, while a feeding or treatment is edited. */
+/**
+ * Replaces the visit's own view, within its route, while a feeding or treatment is edited. Each
+ * valid state of the entry goes into the visit at once, so that a draft autosaves it.
+ */
 export function CareEditor({ entry, controls, onClose }: CareEditorProps): ReactNode {
-  const { inspection } = controls.form;
+  const [inspection] = useState(controls.form.inspection);
   const { feedings, treatments } = inspection;
 
-  function applyAndClose(changes: Partial<Inspection>): void {
+  function applyChanges(changes: Partial<Inspection>): void {
     controls.applyEdit(changeFields(changes));
+  }
+
+  function applyAndClose(changes: Partial<Inspection>): void {
+    applyChanges(changes);
     onClose();
   }
+
+  const actions = { onSave: onClose, onCancel: () => applyAndClose({ feedings, treatments }) };
 
   if (entry.kind === 'feeding') {
     const savedFeeding = feedings.find(({ id }) => id === entry.id);
     return (
       <FeedingEditor
+        {...actions}
         savedFeeding={savedFeeding}
-        onSave={(values) =>
-          applyAndClose({
+        onChange={(values) =>
+          applyChanges({
             feedings: upsertItem(feedings, {
               id: entry.id,
               inspectionId: inspection.id,
@@ -46,19 +56,18 @@ export function CareEditor({ entry, controls, onClose }: CareEditorProps): React
         onRemove={
           savedFeeding && (() => applyAndClose({ feedings: removeItem(feedings, entry.id) }))
         }
-        onClose={onClose}
       />
     );
   }
   const savedTreatment = treatments.find(({ id }) => id === entry.id);
   return (
     <TreatmentEditor
+      {...actions}
       initialTreatment={savedTreatment ?? createTreatment(entry.id, inspection)}
-      onSave={(treatment) => applyAndClose({ treatments: upsertItem(treatments, treatment) })}
+      onChange={(treatment) => applyChanges({ treatments: upsertItem(treatments, treatment) })}
       onRemove={
         savedTreatment && (() => applyAndClose({ treatments: removeItem(treatments, entry.id) }))
       }
-      onClose={onClose}
     />
   );
 }

@@ -10,10 +10,11 @@ import { useCloseGuard } from '../../hooks/useCloseGuard';
 export interface EditorActions {
   /** Absent for a new entry. */
   onRemove?: () => void;
-  onClose: () => void;
+  onSave: () => void;
+  onCancel: () => void;
 }
 
-interface EditorFrameProps extends EditorActions {
+interface EditorFrameProps extends Omit<EditorActions, 'onSave'> {
   subject: 'feeding' | 'treatment';
   hasChanges: boolean;
   submitCount: number;
@@ -27,10 +28,10 @@ export function EditorFrame({
   submitCount,
   onSubmit,
   onRemove,
-  onClose,
+  onCancel,
   children,
 }: EditorFrameProps): ReactNode {
-  const { requestClose, discardDialog } = useCloseGuard(hasChanges, onClose);
+  const { requestClose, discardDialog } = useCloseGuard(hasChanges, onCancel);
   const footer = (
     <ButtonRow>
       {onRemove && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { EditorFrame, type EditorActions } from './EditorFrame';
 import { ChoiceGroup, createOptions } from '../../components/form/ChoiceGroup';
@@ -24,10 +24,16 @@ const ONE_TAP_AMOUNTS: Record<FeedingUnit, number[]> = {
 
 interface FeedingEditorProps extends EditorActions {
   savedFeeding?: Feeding;
-  onSave: (values: Pick<Feeding, 'type' | 'amount' | 'unit'>) => void;
+  /** Called with each valid state of the form. */
+  onChange: (values: Pick<Feeding, 'type' | 'amount' | 'unit'>) => void;
 }
 
-export function FeedingEditor({ savedFeeding, onSave, ...actions }: FeedingEditorProps): ReactNode {
+export function FeedingEditor({
+  savedFeeding,
+  onChange,
+  onSave,
+  ...actions
+}: FeedingEditorProps): ReactNode {
   const initialValues = {
     type: savedFeeding?.type ?? null,
     /** Null while the unit is the type's default. */
@@ -42,11 +48,18 @@ export function FeedingEditor({ savedFeeding, onSave, ...actions }: FeedingEdito
   const { type, chosenUnit, amountText } = values;
   const unit = chosenUnit ?? getDefaultUnit(type ?? 'lightSyrup');
   const amount = parseNumber(amountText, NUMBER_RULES.feedingAmount);
+  const validValues =
+    type !== null && amount.value !== null ? { type, amount: amount.value, unit } : null;
   const hasSubmitted = submitCount > 0;
+
+  const reportChange = useEffectEvent(() => {
+    if (validValues) onChange(validValues);
+  });
+  useEffect(() => reportChange(), [values]);
 
   function submitFeeding(): void {
     setSubmitCount((count) => count + 1);
-    if (type !== null && amount.value !== null) onSave({ type, amount: amount.value, unit });
+    if (validValues) onSave();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { EditorFrame, type EditorActions } from './EditorFrame';
 import { TreatmentDates } from './TreatmentDates';
@@ -19,11 +19,13 @@ import { useInitialQuery } from '../../hooks/useQuery';
 
 interface TreatmentEditorProps extends EditorActions {
   initialTreatment: Treatment;
-  onSave: (treatment: Treatment) => void;
+  /** Called with each valid state of the form. */
+  onChange: (treatment: Treatment) => void;
 }
 
 export function TreatmentEditor({
   initialTreatment,
+  onChange,
   onSave,
   ...actions
 }: TreatmentEditorProps): ReactNode {
@@ -46,6 +48,11 @@ export function TreatmentEditor({
     withdrawal.error !== undefined ||
     JSON.stringify(treatment) !== JSON.stringify(initialTreatment);
 
+  const reportChange = useEffectEvent(() => {
+    if (!hasErrors(allErrors)) onChange(trimTreatment(treatment));
+  });
+  useEffect(() => reportChange(), [values, withdrawalText]);
+
   function chooseRecentProduct(product: string): void {
     const recent = recentProducts.data?.find((candidate) => candidate.product === product);
     // A stray tap on a saved treatment's own product must not overwrite its dose and dates.
@@ -57,7 +64,7 @@ export function TreatmentEditor({
 
   function submitTreatment(): void {
     setSubmitCount((count) => count + 1);
-    if (!hasErrors(allErrors)) onSave(trimTreatment(treatment));
+    if (!hasErrors(allErrors)) onSave();
   }
 
   function renderTextField(field: 'product' | 'dose' | 'batchNumber' | 'supplier'): ReactNode {
