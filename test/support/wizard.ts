@@ -42,3 +42,10 @@ export async function renderWizardStep(stepId, { draft, inspections = [], ...opt
 export async function readNewestInspection(device) {
   return (await device.readLogbook()).inspections.at(-1);
 }
+
+/** Opens the feeding or treatment editor with `button`. */
+export async function openCareEditor(button, options) {
+  const device = await renderWizardStep('care', options);
+  await pressButtons(button);
+  return device;
+}

@@ -7,7 +7,6 @@ import {
   enterText,
   getControl,
   getField,
-  getRadio,
   listLabels,
   pickDate,
   pressButtons,
@@ -15,76 +14,7 @@ import {
   pressSystemBack,
   queryButton,
 } from '../../../test/support/user';
-import { linden, readNewestInspection, renderWizardStep } from '../../../test/support/wizard';
-
-async function openEditor(button, options) {
-  const device = await renderWizardStep('care', options);
-  await pressButtons(button);
-  return device;
-}
-
-describe('a feeding', () => {
-  test.each([
-    ['1:1 syrup', 'L'],
-    ['2:1 syrup', 'L'],
-    ['Fondant', 'kg'],
-    ['Pollen patty', 'kg'],
-    ['Other', 'kg'],
-  ])('of %s defaults to %s', async (type, unit) => {
-    await openEditor('Add feeding');
-
-    await chooseOption('Type', type);
-
-    expect(getRadio('Unit', unit)).toBeChecked();
-  });
-
-  test('keeps a unit that the user chose when its type changes', async () => {
-    await openEditor('1:1 syrup', { draft: { feedings: [{ unit: 'kg' }] } });
-
-    await chooseOption('Type', '2:1 syrup');
-
-    expect(getRadio('Unit', 'kg')).toBeChecked();
-  });
-
-  test('needs a type and an amount', async () => {
-    await openEditor('Add feeding');
-
-    await pressButtons('Save feeding');
-
-    expect(screen.getByText('Choose a type of feed.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
-  });
-
-  test('of 0.25 kg is listed unrounded', async () => {
-    await openEditor('Add feeding');
-
-    await chooseOption('Type', 'Fondant');
-    await enterText('Amount', '0,25');
-    await pressButtons('Save feeding');
-
-    expect(queryButton('Fondant, 0.25 kg')).toBeOnTheScreen();
-  });
-
-  test('is changed in place', async () => {
-    const device = await openEditor('1:1 syrup', { draft: { feedings: [{}, { type: 'other' }] } });
-
-    await chooseOption('Amount', '5');
-    await pressButtons('Save feeding');
-
-    expect((await readNewestInspection(device)).feedings).toMatchObject([
-      { amount: 5 },
-      { type: 'other' },
-    ]);
-  });
-
-  test('can be removed', async () => {
-    const device = await openEditor('1:1 syrup', { draft: { feedings: [{}] } });
-
-    await pressButtons('Remove');
-
-    expect((await readNewestInspection(device)).feedings).toEqual([]);
-  });
-});
+import { linden, readNewestInspection, openCareEditor } from '../../../test/support/wizard';
 
 describe('a treatment', () => {
   async function saveTreatment(device) {
@@ -93,7 +23,7 @@ describe('a treatment', () => {
   }
 
   test('starts with no suggested product, dose or duration', async () => {
-    await openEditor('Add treatment');
+    await openCareEditor('Add treatment');
 
     expect(listLabels('radio')).toEqual([]);
     expect(getField('Dose')).toHaveDisplayValue('');
@@ -102,7 +32,7 @@ describe('a treatment', () => {
 
   test('starting on 1 August in Los Angeles is shown as 1 August', async () => {
     setTimeZone('America/Los_Angeles');
-    await openEditor('Add treatment');
+    await openCareEditor('Add treatment');
 
     await enterText('Product', 'Thymol');
     await pickDate('Start date', '2027-08-01 00:00');
@@ -112,7 +42,7 @@ describe('a treatment', () => {
   });
 
   test('cannot end before it starts', async () => {
-    await openEditor('Formic Pro', { draft: { treatments: [{}] } });
+    await openCareEditor('Formic Pro', { draft: { treatments: [{}] } });
 
     await pickDate('End date', '2027-06-16');
     await pressButtons('Save treatment');
@@ -121,7 +51,7 @@ describe('a treatment', () => {
   });
 
   test('keeps an empty end date when the picker is cancelled', async () => {
-    await openEditor('Add treatment');
+    await openCareEditor('Add treatment');
 
     await pressButtons('End date', 'Cancel');
 
@@ -129,7 +59,7 @@ describe('a treatment', () => {
   });
 
   test('keeps its own end date when the start date changes', async () => {
-    const device = await openEditor('Formic Pro', {
+    const device = await openCareEditor('Formic Pro', {
       draft: { treatments: [{ endDate: '2027-07-01' }] },
     });
 
@@ -139,7 +69,7 @@ describe('a treatment', () => {
   });
 
   test('can have its end date cleared', async () => {
-    const device = await openEditor('Formic Pro', {
+    const device = await openCareEditor('Formic Pro', {
       draft: { treatments: [{ durationDays: 7, hasReminder: true }] },
     });
 
@@ -149,7 +79,7 @@ describe('a treatment', () => {
   });
 
   test('with a future end date has its reminder switched on', async () => {
-    await openEditor('Add treatment');
+    await openCareEditor('Add treatment');
 
     await pickDate('End date', '2027-07-01');
 
@@ -157,7 +87,7 @@ describe('a treatment', () => {
   });
 
   test('can have its reminder switched off', async () => {
-    const device = await openEditor('Formic Pro', {
+    const device = await openCareEditor('Formic Pro', {
       draft: { treatments: [{ durationDays: 7, hasReminder: true }] },
     });
 
@@ -167,7 +97,9 @@ describe('a treatment', () => {
   });
 
   test('takes a batch number, supplier and withdrawal days behind one disclosure', async () => {
-    const device = await openEditor('Formic Pro', { draft: { treatments: [{ durationDays: 7 }] } });
+    const device = await openCareEditor('Formic Pro', {
+      draft: { treatments: [{ durationDays: 7 }] },
+    });
 
     await pressButtons('Batch, supplier and withdrawal');
     await enterText('Batch number', ' B-1 ');
@@ -182,7 +114,7 @@ describe('a treatment', () => {
   });
 
   test('is autosaved while it is being entered', async () => {
-    const device = await openEditor('Add treatment');
+    const device = await openCareEditor('Add treatment');
 
     await enterText('Product', 'Thymol');
 
@@ -190,7 +122,7 @@ describe('a treatment', () => {
   });
 
   test('returns to its earlier values when the changes are discarded', async () => {
-    const device = await openEditor('Formic Pro', { draft: { treatments: [{}] } });
+    const device = await openCareEditor('Formic Pro', { draft: { treatments: [{}] } });
     await enterText('Product', 'Thymol');
 
     await pressButtons('Close', 'Discard');
@@ -201,7 +133,7 @@ describe('a treatment', () => {
   });
 
   test('is not lost to the Back button without a question', async () => {
-    await openEditor('Add treatment');
+    await openCareEditor('Add treatment');
     await enterText('Product', 'Thymol');
 
     await pressSystemBack();
@@ -220,7 +152,7 @@ describe('a treatment', () => {
     );
 
     test('keeps the recalled duration when the start date changes', async () => {
-      const device = await openEditor('Add treatment', { inspections });
+      const device = await openCareEditor('Add treatment', { inspections });
       await chooseOption('Recent products', 'Thymol');
 
       await pickDate('Start date', '2027-06-12');
@@ -229,7 +161,7 @@ describe('a treatment', () => {
     });
 
     test("keeps a saved treatment's dose when its own product is tapped", async () => {
-      await openEditor('Thymol', {
+      await openCareEditor('Thymol', {
         inspections,
         draft: { treatments: [{ product: 'Thymol', dose: 'Half a tray' }] },
       });
@@ -240,13 +172,13 @@ describe('a treatment', () => {
     });
 
     test('offers each product once, the latest first', async () => {
-      await openEditor('Add treatment', { inspections });
+      await openCareEditor('Add treatment', { inspections });
 
       expect(listLabels('radio')).toEqual(['Oxalic acid', 'Thymol']);
     });
 
     test("brings back that product's own last values in one tap", async () => {
-      const device = await openEditor('Add treatment', { inspections });
+      const device = await openCareEditor('Add treatment', { inspections });
 
       await chooseOption('Recent products', 'Thymol');
 
