@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, TextInput, View, type KeyboardTypeOptions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { formatNumber } from '../../domain/formatting';
 import type { NumberRule } from '../../domain/limits';
@@ -62,10 +63,12 @@ export function Stepper({
   const variant = getFigureVariant(text, size, isNarrow);
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
 
-  function handleStep(direction: 1 | -1): void {
+  // Stable callbacks let the input and its buttons skip rendering when another field changes.
+  const handleChangeText = useLatestCallback(onChangeText);
+  const handleStep = useLatestCallback((direction: 1 | -1) => {
     const { value } = parseNumber(text, rule);
     onChangeText(formatNumber(value === null ? initialValue : stepNumber(value, direction, rule)));
-  }
+  });
 
   return (
     <View ref={fieldRef} collapsable={false} style={tw`grow flex-row items-center gap-1`}>
@@ -92,7 +95,7 @@ export function Stepper({
             {...inputProps}
             aria-label={label}
             value={text}
-            onChangeText={onChangeText}
+            onChangeText={handleChangeText}
             placeholder={isFocused ? undefined : NOT_SET}
             keyboardType={getKeyboardType(rule)}
             returnKeyType="done"

@@ -27,6 +27,7 @@ import { useStartInspection } from '../shared/useStartInspection';
 type ListItem = FlaggedHive | YardGroup<FlaggedHive>;
 
 const FIRST_SCREEN_ITEM_COUNT = 6;
+const ITEM_COUNT_BELOW_FILTER = 5;
 
 const FILTERS: { value: ApiaryFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -73,7 +74,7 @@ export function HiveList({ hives, banners }: HiveListProps): ReactNode {
   // After a change of filter or search, the first screenful is painted before the rows below it.
   const criteria = `${filter}:${searchQuery}`;
   const visibleItems =
-    useDeferredValue(criteria) === criteria ? items : items.slice(0, FIRST_SCREEN_ITEM_COUNT);
+    useDeferredValue(criteria) === criteria ? items : items.slice(0, ITEM_COUNT_BELOW_FILTER);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>

@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { FinishView } from './FinishView';
 import { StepButtons } from './StepButtons';
 import { StepHeading } from './StepProgress';
-import { BroodStep } from './steps/BroodStep';
-import { CareStep } from './steps/CareStep';
-import { ConditionsStep } from './steps/ConditionsStep';
-import { QueenStep } from './steps/QueenStep';
+import { CurrentStep, StepPropsContext } from './steps/CurrentStep';
 import type { StepProps } from './steps/stepProps';
-import { StoresStep } from './steps/StoresStep';
-import { StrengthStep } from './steps/StrengthStep';
-import { VarroaStep } from './steps/VarroaStep';
 import { useAutoAdvance } from './useAutoAdvance';
 import type { Wizard } from './useWizard';
 import { WizardHeader } from './WizardHeader';
@@ -23,19 +17,9 @@ import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { playLightImpact } from '../../components/haptics';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { STEP_IDS, type StepId } from '../../domain/wizardSteps';
+import { STEP_IDS } from '../../domain/wizardSteps';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import type { AppNavigation } from '../../navigation/routes';
-
-const STEP_COMPONENTS: Record<StepId, ComponentType<StepProps>> = {
-  queen: QueenStep,
-  brood: BroodStep,
-  stores: StoresStep,
-  strength: StrengthStep,
-  varroa: VarroaStep,
-  care: CareStep,
-  conditions: ConditionsStep,
-};
 
 interface WizardFrameProps extends Omit<StepProps, 'controls'> {
   wizard: Wizard;
@@ -86,7 +70,6 @@ export function WizardFrame({
     );
   }
 
-  const Step = STEP_COMPONENTS[stepId];
   const header = (
     <WizardHeader
       hiveName={hiveName}
@@ -109,17 +92,19 @@ export function WizardFrame({
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
-      <ScrollBody key={stepId} submitCount={state.submitCount}>
-        <StepHeading stepId={stepId} />
-        <Step controls={controls} {...stepProps} />
-      </ScrollBody>
-      {isConfirmingClose && (
-        <DiscardChangesDialog
-          onDiscard={() => navigation.pop()}
-          onDismiss={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </Screen>
+    <StepPropsContext value={{ controls, ...stepProps }}>
+      <Screen header={header} footer={footer}>
+        <ScrollBody key={stepId} submitCount={state.submitCount}>
+          <StepHeading stepId={stepId} />
+          <CurrentStep stepId={stepId} />
+        </ScrollBody>
+        {isConfirmingClose && (
+          <DiscardChangesDialog
+            onDiscard={() => navigation.pop()}
+            onDismiss={() => setIsConfirmingClose(false)}
+          />
+        )}
+      </Screen>
+    </StepPropsContext>
   );
 }
