@@ -62,6 +62,35 @@ describe('a transaction', () => {
   });
 });
 
+describe('a cached query', () => {
+  const query = { cacheKey: 'yards', operation: listYards };
+
+  test('resolves to the same object while nothing is written', async () => {
+    const { database } = await createTestDatabase();
+    const firstResult = await database.runCachedQuery(query);
+
+    expect(await database.runCachedQuery(query)).toBe(firstResult);
+  });
+
+  test('sees a transaction that was queued before it', async () => {
+    const { database } = await createTestDatabase();
+    await database.runCachedQuery(query);
+
+    void database.runInTransaction((sql) => insertYards(sql, [yard]));
+
+    expect(await database.runCachedQuery(query)).toEqual([yard]);
+  });
+
+  test('keeps no result after a transaction that was queued during its read', async () => {
+    const { database } = await createTestDatabase();
+
+    void database.runCachedQuery(query);
+    await database.runInTransaction((sql) => insertYards(sql, [yard]));
+
+    expect(database.getCachedResult(query)).toBeUndefined();
+  });
+});
+
 describe('initializeDatabase', () => {
   test('refuses a newer database and leaves its bytes unchanged', async () => {
     const { storage } = await createTestDatabase();

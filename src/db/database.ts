@@ -17,12 +17,22 @@ export interface SqlConnection extends SqlExecutor {
 
 export type SqlOperation<Result> = (sql: SqlExecutor) => Promise<Result>;
 
+/** `cacheKey` must include every value on which the result of `operation` depends. */
+export interface CachedQuery<Result> {
+  cacheKey: string;
+  operation: SqlOperation<Result>;
+}
+
 /**
  * Serialises all access to one connection, so a read never sees half of a transaction.
  * An operation must not call back into its `Database`: it would wait for itself.
  */
 export interface Database {
   runQuery<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /** Resolves to the same object, without reading again, until the next transaction. */
+  runCachedQuery<Result>(query: CachedQuery<Result>): Promise<Result>;
+  /** Undefined unless `query` has run since the last transaction. */
+  getCachedResult<Result>(query: CachedQuery<Result>): Result | undefined;
   /** Rejects with `StorageWriteError`, after a rollback, when any statement fails. */
   runInTransaction<Result>(operation: SqlOperation<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -70,18 +80,36 @@ function serializeStatements(connection: SqlConnection): SqlExecutor {
 export function createDatabase(connection: SqlConnection, onDamaged?: () => void): Database {
   const sql = serializeStatements(connection);
   const enqueue = createSerialQueue();
+  const cachedResults = new Map<string, unknown>();
   let closePromise: Promise<void> | undefined;
+
+  async function executeQuery<Result>(operation: SqlOperation<Result>): Promise<Result> {
+    try {
+      return await operation(sql);
+    } catch (error) {
+      if (!closePromise && (await isDamaged(sql))) onDamaged?.();
+      throw error;
+    }
+  }
+
+  function getCachedResult<Result>({ cacheKey }: CachedQuery<Result>): Result | undefined {
+    return cachedResults.get(cacheKey) as Result | undefined;
+  }
+
   return {
-    runQuery: (operation) =>
+    runQuery: (operation) => enqueue(() => executeQuery(operation)),
+    runCachedQuery: (query) =>
       enqueue(async () => {
-        try {
-          return await operation(sql);
-        } catch (error) {
-          if (!closePromise && (await isDamaged(sql))) onDamaged?.();
-          throw error;
-        }
+        const result = getCachedResult(query) ?? (await executeQuery(query.operation));
+        cachedResults.set(query.cacheKey, result);
+        return result;
       }),
-    runInTransaction: (operation) => enqueue(() => executeTransaction(sql, operation)),
+    getCachedResult,
+    runInTransaction: (operation) =>
+      enqueue(() => {
+        cachedResults.clear();
+        return executeTransaction(sql, operation);
+      }),
     close: () => (closePromise ??= enqueue(() => connection.closeAsync())),
   };
 }

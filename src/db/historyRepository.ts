@@ -13,6 +13,9 @@ export const IS_MITE_SAMPLE = "status = 'complete' AND sampleSize IS NOT NULL";
 /** Of two visits at the same instant, the one entered later is the newer. */
 export const NEWEST_FIRST = 'ORDER BY inspectedAt DESC, rowid DESC';
 
+const VISIT_COUNT_QUERY =
+  "SELECT count(*) AS rowCount FROM inspections WHERE hiveId = ? AND status = 'complete'";
+
 /** A page of complete inspections and quick visits, newest first. */
 export function listVisits(sql: SqlExecutor, hiveId: string, page: Page): Promise<Inspection[]> {
   return selectInspections(
@@ -23,11 +26,7 @@ export function listVisits(sql: SqlExecutor, hiveId: string, page: Page): Promis
 }
 
 export async function countVisits(sql: SqlExecutor, hiveId: string): Promise<number> {
-  const { rowCount } = await getRequiredRow<{ rowCount: number }>(
-    sql,
-    "SELECT count(*) AS rowCount FROM inspections WHERE hiveId = ? AND status = 'complete'",
-    [hiveId],
-  );
+  const { rowCount } = await getRequiredRow<{ rowCount: number }>(sql, VISIT_COUNT_QUERY, [hiveId]);
   return rowCount;
 }
 
@@ -80,18 +79,18 @@ export function listMiteSamples(sql: SqlExecutor, hiveId: string): Promise<MiteS
   return listChartRows(sql, hiveId, 'varroaMethod, mitesCounted, sampleSize', IS_MITE_SAMPLE);
 }
 
-export async function sumHarvestKg(
+/** The visits of all time and the harvest of `year`, in one statement. */
+export function getHiveTotals(
   sql: SqlExecutor,
   hiveId: string,
   year: number,
-): Promise<number> {
-  const { harvestKg } = await getRequiredRow<{ harvestKg: number }>(
+): Promise<{ visitCount: number; harvestKg: number }> {
+  return getRequiredRow(
     sql,
-    `SELECT total(harvestKg) AS harvestKg FROM inspections
-     WHERE hiveId = ? AND harvestKg IS NOT NULL AND inspectedOn BETWEEN ? AND ?`,
-    [hiveId, ...getYearRange(year)],
+    `SELECT (${VISIT_COUNT_QUERY}) AS visitCount, total(harvestKg) AS harvestKg FROM inspections
+    WHERE hiveId = ? AND harvestKg IS NOT NULL AND inspectedOn BETWEEN ? AND ?`,
+    [hiveId, hiveId, ...getYearRange(year)],
   );
-  return harvestKg;
 }
 
 /** The latest weather recorded in a yard during `period`. A null `yardId` selects hives with no yard. */

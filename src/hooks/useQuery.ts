@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { useServices } from '../context/DependencyContext';
-import type { SqlOperation } from '../db/database';
+import type { CachedQuery, SqlOperation } from '../db/database';
 
 export interface QueryResult<Data> {
   /** Undefined until the first result arrives, and after a failure. */
@@ -19,13 +19,13 @@ export interface QueryResult<Data> {
   setData: Dispatch<SetStateAction<Data | undefined>>;
 }
 
-function useManualQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
-  const { database } = useServices();
-  const [data, setData] = useState<Data>();
+function useLoadedData<Data>(loadData: () => Promise<Data>, initialData?: Data): QueryResult<Data> {
+  const [data, setData] = useState(initialData);
   const [hasFailed, setHasFailed] = useState(false);
+
   // The database runs queries in call order, so a stale result cannot overwrite a newer one.
   const reload = useCallback(() => {
-    database.runQuery(query).then(
+    loadData().then(
       (result) => {
         setData(result);
         setHasFailed(false);
@@ -35,20 +35,34 @@ function useManualQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
         setHasFailed(true);
       },
     );
-  }, [database, query]);
+  }, [loadData]);
+
   return { data, hasFailed, reload, setData };
 }
 
 /** Runs `query`, which must be memoised, when it changes and whenever the screen gains focus. */
 export function useQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
-  const result = useManualQuery(query);
+  const { database } = useServices();
+  const result = useLoadedData(useCallback(() => database.runQuery(query), [database, query]));
+  useFocusEffect(result.reload);
+  return result;
+}
+
+/** A `useQuery` whose first render already has the data, if that is in the cache. */
+export function useCachedQuery<Data>(query: CachedQuery<Data>): QueryResult<Data> {
+  const { database } = useServices();
+  const result = useLoadedData(
+    useCallback(() => database.runCachedQuery(query), [database, query]),
+    database.getCachedResult(query),
+  );
   useFocusEffect(result.reload);
   return result;
 }
 
 /** Runs `query` once, for a form: a later result or failure must not replace what was entered. */
 export function useInitialQuery<Data>(query: SqlOperation<Data>): QueryResult<Data> {
-  const result = useManualQuery(query);
+  const { database } = useServices();
+  const result = useLoadedData(() => database.runQuery(query));
   const initialReloadRef = useRef(result.reload);
   useEffect(() => initialReloadRef.current(), []);
   return result;

@@ -1,7 +1,9 @@
-import type { SqlExecutor } from '../db/database';
-import { countVisits, listTrendPoints, sumHarvestKg } from '../db/historyRepository';
+import { listRoundHives } from '../db/apiaryRepository';
+import type { CachedQuery, Database, SqlExecutor } from '../db/database';
+import { getHiveTotals, listTrendPoints } from '../db/historyRepository';
 import { getHive } from '../db/hiveRepository';
 import { listTreatmentsEndingFrom } from '../db/treatmentRepository';
+import { findNextHive, type RoundHive } from '../domain/apiary';
 import { addCalendarDays, getYear } from '../domain/dates';
 import { NUMBER_RULES } from '../domain/limits';
 import { getTreatmentPhase } from '../domain/treatment';
@@ -17,27 +19,50 @@ export interface HiveOverview {
   harvestKg: number;
   /** Running, or in their withdrawal period. */
   currentTreatments: Treatment[];
+  /** The hive to inspect next. Null unless `isJustInspected`, and once the yard is done. */
+  nextHive: RoundHive | null;
 }
 
-export async function loadHiveOverview(
+interface OverviewParams {
+  hiveId: string;
+  today: CalendarDate;
+  isJustInspected: boolean;
+}
+
+async function loadHiveOverview(
   sql: SqlExecutor,
-  hiveId: string,
-  today: CalendarDate,
+  { hiveId, today, isJustInspected }: OverviewParams,
 ): Promise<HiveOverview> {
-  const [hive, visitCount, trendPoints, harvestKg, treatments] = await Promise.all([
+  const [hive, totals, trendPoints, treatments] = await Promise.all([
     getHive(sql, hiveId),
-    countVisits(sql, hiveId),
+    getHiveTotals(sql, hiveId, getYear(today)),
     listTrendPoints(sql, hiveId),
-    sumHarvestKg(sql, hiveId, getYear(today)),
     listTreatmentsEndingFrom(sql, hiveId, addCalendarDays(today, -NUMBER_RULES.withdrawalDays.max)),
   ]);
   return {
+    ...totals,
     hive,
-    visitCount,
     trendPoints,
-    harvestKg,
     currentTreatments: treatments.filter(
       (treatment) => getTreatmentPhase(treatment, today) !== null,
     ),
+    nextHive: isJustInspected
+      ? findNextHive(await listRoundHives(sql, hiveId), hiveId, today)
+      : null,
   };
+}
+
+export function createHiveOverviewQuery(params: OverviewParams): CachedQuery<HiveOverview> {
+  return {
+    cacheKey: `hiveOverview:${params.hiveId}:${params.today}:${params.isJustInspected}`,
+    operation: (sql) => loadHiveOverview(sql, params),
+  };
+}
+
+/** Lets Hive Detail open with its content. Never rejects: that screen reports a failed read. */
+export async function prefetchHiveOverview(
+  database: Database,
+  params: OverviewParams,
+): Promise<void> {
+  await database.runCachedQuery(createHiveOverviewQuery(params)).catch(() => undefined);
 }

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ApiaryHeader } from './ApiaryHeader';
@@ -13,18 +13,24 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useToday } from '../../context/TodayProvider';
 import { listHiveSummaries } from '../../db/apiaryRepository';
 import { shouldPromptForBackup } from '../../db/backupRepository';
-import { useQuery } from '../../hooks/useQuery';
+import type { CachedQuery } from '../../db/database';
+import type { HiveSummary } from '../../domain/hiveFlags';
+import type { CalendarDate } from '../../domain/types';
+import { useCachedQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { AlertsOffBanner } from '../shared/AlertsOffBanner';
 
+/** Cached, so that returning to Apiary without a change renders no row again. */
+function createApiaryQuery(today: CalendarDate): CachedQuery<[HiveSummary[], boolean]> {
+  return {
+    cacheKey: `apiary:${today}`,
+    operation: (sql) => Promise.all([listHiveSummaries(sql, today), shouldPromptForBackup(sql)]),
+  };
+}
+
 export function ApiaryScreen({ navigation, route }: ScreenProps<'Apiary'>): ReactNode {
   const today = useToday();
-  const query = useQuery(
-    useCallback(
-      (sql) => Promise.all([listHiveSummaries(sql, today), shouldPromptForBackup(sql)]),
-      [today],
-    ),
-  );
+  const query = useCachedQuery(useMemo(() => createApiaryQuery(today), [today]));
   const header = <ApiaryHeader hasBackButton={route.params?.hasBackButton ?? false} />;
 
   function openHiveForm(): void {

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useOpenHive } from './useOpenHive';
 import { Icon } from '../../components/Icon';
 import { StrengthBadge } from '../../components/illustrations/StrengthBadge';
 import { Pills, type Pill } from '../../components/Pills';
@@ -14,7 +14,6 @@ import { formatDate } from '../../domain/formatting';
 import type { HiveFlag } from '../../domain/hiveFlags';
 import { getDueStatus } from '../../domain/nextCheck';
 import type { CalendarDate } from '../../domain/types';
-import type { AppNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const FLAG_STYLES: Record<HiveFlag['kind'], Omit<Pill, 'label'>> = {
@@ -74,7 +73,7 @@ function InspectButton({ hive: { id, name, hasDraft }, onInspect }: HiveRowProps
 
 export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps): ReactNode {
   const { tw, isNarrow, isStacked } = useTheme();
-  const navigation = useNavigation<AppNavigation>();
+  const { prefetchHive, openHive } = useOpenHive(hive.id);
   const today = useToday();
   const lastInspection = describeLastInspection(hive.lastInspectedOn, today);
   const dueDate = hive.nextCheckAt === null ? null : describeDueDate(hive.nextCheckAt, today);
@@ -96,15 +95,11 @@ export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps):
     </View>
   );
 
-  function openHive(): void {
-    Keyboard.dismiss();
-    navigation.navigate('HiveDetail', { hiveId: hive.id });
-  }
-
   return (
     <View style={tw`mb-2 rounded-card border border-divider bg-surface`}>
       <Touchable
         label={spokenParts.filter(Boolean).join(', ')}
+        onPressIn={prefetchHive}
         onPress={openHive}
         style={tw`gap-2 p-3`}
       >

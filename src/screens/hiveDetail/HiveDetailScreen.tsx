@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { HiveBody } from './HiveBody';
@@ -10,11 +10,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useToday } from '../../context/TodayProvider';
-import { listRoundHives } from '../../db/apiaryRepository';
-import { findNextHive } from '../../domain/apiary';
-import { useQuery } from '../../hooks/useQuery';
+import { useCachedQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { loadHiveOverview } from '../../services/hiveOverview';
+import { createHiveOverviewQuery } from '../../services/hiveOverview';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useStartInspection } from '../shared/useStartInspection';
 
@@ -22,20 +20,17 @@ function HiveDetail({ navigation, route }: ScreenProps<'HiveDetail'>): ReactNode
   const { hiveId, finishedInspectionId } = route.params;
   const { tw } = useTheme();
   const today = useToday();
-  const query = useQuery(
-    useCallback(
-      (sql) =>
-        Promise.all([
-          loadHiveOverview(sql, hiveId, today),
-          finishedInspectionId ? listRoundHives(sql, hiveId) : [],
-        ]),
-      [finishedInspectionId, hiveId, today],
+  const isJustInspected = finishedInspectionId !== undefined;
+  const query = useCachedQuery(
+    useMemo(
+      () => createHiveOverviewQuery({ hiveId, today, isJustInspected }),
+      [hiveId, isJustInspected, today],
     ),
   );
   const { startInspection, draftPrompt } = useStartInspection();
-  const [overview, roundHives = []] = query.data ?? [];
+  const overview = query.data;
   const isActive = overview?.hive.status === 'active';
-  const nextHive = findNextHive(roundHives, hiveId, today);
+  const nextHive = overview?.nextHive;
 
   const headerActions = overview && (
     <View style={tw`flex-row`}>

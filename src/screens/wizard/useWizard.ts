@@ -10,6 +10,7 @@ import {
 } from './wizardReducer';
 import { useServices } from '../../context/DependencyContext';
 import { useSettings } from '../../context/SettingsProvider';
+import { useToday } from '../../context/TodayProvider';
 import { hasErrors } from '../../domain/fieldErrors';
 import type { Inspection, ReminderDays } from '../../domain/types';
 import {
@@ -20,6 +21,7 @@ import {
 } from '../../domain/visitForm';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import type { AppNavigation } from '../../navigation/routes';
+import { prefetchHiveOverview } from '../../services/hiveOverview';
 import { completeInspection, editInspection } from '../../services/inspectionService';
 import { showFinishedHive } from '../shared/stackActions';
 import type { FormControls } from '../visitForm/formControls';
@@ -50,6 +52,7 @@ export interface Wizard {
 export function useWizard(start: WizardStart): Wizard {
   const navigation = useNavigation<AppNavigation>();
   const services = useServices();
+  const today = useToday();
   const { tempUnit } = useSettings();
   const [state, dispatch] = useReducer(
     reduceWizard,
@@ -91,6 +94,11 @@ export function useWizard(start: WizardStart): Wizard {
     finishInspection: (reminderDays) =>
       submitIfValid(async () => {
         await completeInspection(services, form.inspection, reminderDays);
+        await prefetchHiveOverview(services.database, {
+          hiveId: form.inspection.hiveId,
+          today,
+          isJustInspected: true,
+        });
         showFinishedHive(navigation, form.inspection);
       }),
     saveChanges: () =>
