@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 
-const CARD_CLASSES = 'rounded-card border border-divider bg-surface';
+export const CARD_CLASSES = 'rounded-card border border-divider bg-surface';
+
+export const DIALOG_CARD_CLASSES = `${CARD_CLASSES} w-full max-w-dialog shrink self-center overflow-hidden`;
 
 export function Card({ children }: { children: ReactNode }): ReactNode {
   const { tw } = useTheme();

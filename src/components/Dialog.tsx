@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DIALOG_CARD_CLASSES } from './Card';
 import { FadeIn } from './FadeIn';
 import { IconBadge, type IconName } from './Icon';
 import { Overlay } from './Overlay';
@@ -29,9 +30,7 @@ export function Dialog({
   const { tw } = useTheme();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <FadeIn
-        style={tw`my-auto w-full max-w-dialog shrink self-center overflow-hidden rounded-card border border-divider bg-surface`}
-      >
+      <FadeIn style={tw.style(DIALOG_CARD_CLASSES, 'my-auto')}>
         <ScrollView
           style={tw`grow-0`}
           contentContainerStyle={tw`gap-2 p-5`}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SaveErrorBanner } from './Banner';
 import { Button, ButtonRow } from './Button';
+import { DIALOG_CARD_CLASSES } from './Card';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
@@ -45,7 +46,7 @@ export function FormDialog({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onCancel}
-          style={tw`w-full max-w-dialog shrink self-center overflow-hidden rounded-card border border-divider bg-surface`}
+          style={tw.style(DIALOG_CARD_CLASSES)}
         >
           <ScrollBody isInDialog submitCount={submitCount}>
             <Text role="heading" variant="headline">

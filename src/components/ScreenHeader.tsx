@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ACTION_LABELS } from '../domain/labels';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** A longer title would take more than two lines at the headline size. */
@@ -32,7 +33,7 @@ export function ScreenHeader({
     <View style={tw`flex-row items-center gap-1 px-1 pb-2`}>
       <IconButton
         icon={isForm ? 'close' : 'arrow-left'}
-        label={isForm ? 'Close' : 'Go back'}
+        label={isForm ? 'Close' : ACTION_LABELS.goBack}
         onPress={onBack}
       />
       <Text

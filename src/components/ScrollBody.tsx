@@ -74,6 +74,8 @@ export function ScrollBody({ submitCount = 0, isInDialog, children }: ScrollBody
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      // On iOS, a body that bounces although it fits would cancel a drag on the slider.
+      alwaysBounceVertical={false}
       scrollEventThrottle={32}
       style={isInDialog ? tw`grow-0` : tw`flex-1`}
       contentContainerStyle={tw`grow`}

@@ -1,9 +1,10 @@
-import { formatCount, formatPercent } from './formatting';
+import { formatCount } from './formatting';
 import { QUEEN_STATUS_SUMMARIES } from './labels';
 import { getTreatmentPhase } from './treatment';
 import { TREND_LABELS } from './trend';
 import type { CalendarDate, Hive, Inspection, Treatment } from './types';
 import { calculateInfestationRate, isRateHigh, type MiteCount } from './varroa';
+import { describeMiteRate } from './visitDescriptions';
 
 const FLAGGED_STRENGTH_DROP = 2;
 
@@ -47,7 +48,7 @@ export function listHiveFlags(
   const flags = listQueenFlags(hive);
   const rate = calculateInfestationRate(hive);
   if (rate !== null && isRateHigh(rate, miteThreshold)) {
-    flags.push({ kind: 'highMites', label: `Mites ${formatPercent(rate)}` });
+    flags.push({ kind: 'highMites', label: describeMiteRate(rate) });
   }
   const { strength, earlierStrength } = hive;
   if (

@@ -1,3 +1,4 @@
+import { NUMBER_RULES } from './limits';
 import type {
   Appearance,
   ArchiveReason,
@@ -15,11 +16,39 @@ import type {
 } from './types';
 
 export const NOT_RECORDED = 'Not recorded';
+export const NOT_SET = 'Not set';
 export const NO_END_DATE = 'No end date';
 export const ALL_TIME = 'All time';
+export const ALL_HIVES = 'All hives';
+export const NO_VISITS = 'No visits yet';
+export const DUE_TODAY = 'Due today';
 export const NO_YARD = 'No yard';
 export const WITHDRAWAL_PERIOD = 'Withdrawal period';
+export const WITHDRAWAL_ENDS = 'Withdrawal ends';
 export const INFESTATION_RATE = 'Infestation rate';
+export const STRENGTH_UNIT = `of ${NUMBER_RULES.strength.max}`;
+export const STRENGTH_RANGE = `${NUMBER_RULES.strength.min}–${NUMBER_RULES.strength.max}`;
+
+/** A screen has the same name on itself and on the controls that open it. */
+export const SCREEN_TITLES = {
+  addHive: 'Add hive',
+  editHive: 'Edit hive',
+  archivedHives: 'Archived hives',
+  nextCheck: 'Next check',
+  settings: 'Settings',
+  backup: 'Backup and restore',
+  restore: 'Restore a backup',
+  hiveReport: 'Hive record',
+  treatmentRecord: 'Treatment record',
+};
+
+/** The actions that more than one screen offers. */
+export const ACTION_LABELS = {
+  goBack: 'Go back',
+  saveChanges: 'Save changes',
+  saveCsv: 'Save CSV',
+  allowAlerts: 'Allow alerts',
+};
 
 export const INSPECTION_FIELD_LABELS = {
   queenStatus: 'Queen status',

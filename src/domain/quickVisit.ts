@@ -23,6 +23,10 @@ export function validateQuickVisit(visit: Inspection, hiveCount: number): string
     : 'Add something to record, such as a feeding, a treatment or a note.';
 }
 
+export function describeWholeYard(yardName: string): string {
+  return `All of ${yardName}`;
+}
+
 export function describeSelection(
   hives: readonly NamedHive[],
   hiveIds: readonly string[],
@@ -45,7 +49,9 @@ export function describeSelection(
     .join(', ');
   const unlistedCount = selectedHives.length - MAX_LISTED_NAMES;
   return {
-    title: wholeYard ? `All of ${wholeYard.name}` : formatCount(selectedHives.length, 'hive'),
+    title: wholeYard
+      ? describeWholeYard(wholeYard.name)
+      : formatCount(selectedHives.length, 'hive'),
     detail: unlistedCount > 0 ? `${names} and ${unlistedCount} more` : names,
   };
 }

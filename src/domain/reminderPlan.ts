@@ -60,9 +60,9 @@ export function planReminders(
   const isRecorded = ({ reminderId, fireAt }: Reminder): boolean =>
     scheduledTimes.get(reminderId) === fireAt;
   // Android can deliver late, so a reminder that has fallen due is kept until its date changes.
-  const fallenDue = reminders.filter(({ fireAt }) => fireAt <= currentTime);
+  const pastReminders = reminders.filter(({ fireAt }) => fireAt <= currentTime);
   const retainedIds = new Set(
-    [...upcoming, ...fallenDue].filter(isRecorded).map(({ reminderId }) => reminderId),
+    [...upcoming, ...pastReminders].filter(isRecorded).map(({ reminderId }) => reminderId),
   );
 
   return {

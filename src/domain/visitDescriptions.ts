@@ -30,6 +30,10 @@ export function describeVisit({
   ]);
 }
 
+export function describeMiteRate(rate: number): string {
+  return `Mites ${formatPercent(rate)}`;
+}
+
 /** Null when no mites were counted. */
 export function describeMiteCount(
   count: MiteCount,
@@ -39,7 +43,7 @@ export function describeMiteCount(
   const rate = calculateInfestationRate(count);
   if (rate === null) return { text: formatCount(count.mitesCounted, 'mite'), isHigh: false };
   const isHigh = isRateHigh(rate, miteThreshold);
-  return { text: `Mites ${formatPercent(rate)}${isHigh ? ', high' : ''}`, isHigh };
+  return { text: `${describeMiteRate(rate)}${isHigh ? ', high' : ''}`, isHigh };
 }
 
 /** Empty when no weather was recorded. */
@@ -60,4 +64,12 @@ export function formatKilograms(massKg: number): string {
 
 export function describePollen(level: PollenLevel): string {
   return level === 'none' ? 'No pollen' : `Pollen ${POLLEN_LEVEL_LABELS[level].toLowerCase()}`;
+}
+
+export function describeHarvest(harvestKg: number): string {
+  return `Harvest ${formatKilograms(harvestKg)}`;
+}
+
+export function describeStrength(strength: number): string {
+  return `Strength ${strength}`;
 }

@@ -74,14 +74,18 @@ export function validateVisitForm(form: VisitForm): InspectionErrors {
   return errors;
 }
 
-/** The errors in what has been typed. A missing required value is reported only on submission. */
-export function validateEnteredText(form: VisitForm): InspectionErrors {
+function validateEnteredText(form: VisitForm): InspectionErrors {
   const allErrors = validateVisitForm(form);
   const errors: InspectionErrors = { notes: allErrors.notes };
   for (const field of NUMBER_FIELDS) {
     if (getNumberText(form, field).trim() !== '') errors[field] = allErrors[field];
   }
   return errors;
+}
+
+/** An error in typed text shows at once, and a missing required value only after a submission. */
+export function getVisibleErrors(form: VisitForm, submitCount: number): InspectionErrors {
+  return submitCount > 0 ? validateVisitForm(form) : validateEnteredText(form);
 }
 
 export function hasUnsavedChanges(form: VisitForm, savedInspection: Inspection): boolean {

@@ -31,15 +31,11 @@ export function useFileTask(): FileTaskState & { startTask: (task: FileTask) => 
     const reportProgress: ProgressListener = (fraction) =>
       setState({ progress: { label, fraction }, outcome: null });
     reportProgress(0);
-    try {
-      const confirmation = await run(reportProgress);
-      setState({
-        progress: null,
-        outcome: confirmation === null ? null : { isError: false, title: confirmation },
-      });
-    } catch (error) {
-      setState({ progress: null, outcome: { isError: true, ...describeFailure(error) } });
-    }
+    const outcome = await run(reportProgress).then(
+      (confirmation) => (confirmation === null ? null : { isError: false, title: confirmation }),
+      (error: unknown) => ({ isError: true, ...describeFailure(error) }),
+    );
+    setState({ progress: null, outcome });
     isRunningRef.current = false;
   }
 

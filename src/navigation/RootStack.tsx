@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { renderDialogLayout, renderScreenLayout } from './RouteLayouts';
-import type { AppNavigation, RouteParams } from './routes';
+import type { AppNavigation, RouteParams, ScreenProps } from './routes';
 import { ApiaryScreen } from '../screens/apiary/ApiaryScreen';
 import { RenameYardScreen } from '../screens/apiary/RenameYardScreen';
 import { ArchivedHivesScreen } from '../screens/archivedHives/ArchivedHivesScreen';
@@ -25,14 +25,14 @@ import { useTheme } from '../theme/ThemeProvider';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-const DIALOG_ROUTES: string[] = [
-  'HiveForm',
-  'ArchiveHive',
-  'DeleteHive',
-  'RestoreHive',
-  'RenameYard',
-  'NextCheck',
-] satisfies (keyof RouteParams)[];
+const DIALOG_SCREENS = {
+  HiveForm: HiveFormScreen,
+  ArchiveHive: ArchiveHiveScreen,
+  DeleteHive: DeleteHiveScreen,
+  RestoreHive: RestoreHiveScreen,
+  RenameYard: RenameYardScreen,
+  NextCheck: NextCheckScreen,
+} satisfies { [Name in keyof RouteParams]?: ComponentType<ScreenProps<Name>> };
 
 /** A reminder can open screens above a dialog. iOS would present those as sheets by default. */
 function getPresentation(
@@ -40,7 +40,7 @@ function getPresentation(
   routeKey: string,
 ): 'fullScreenModal' | undefined {
   const { routes } = navigation.getState();
-  const dialogIndex = routes.findIndex(({ name }) => DIALOG_ROUTES.includes(name));
+  const dialogIndex = routes.findIndex(({ name }) => name in DIALOG_SCREENS);
   const isBelowDialog = routes.slice(0, dialogIndex).some(({ key }) => key === routeKey);
   return dialogIndex === -1 || isBelowDialog ? undefined : 'fullScreenModal';
 }
@@ -79,12 +79,13 @@ export function RootStack(): ReactNode {
           animation: isMotionReduced ? 'none' : 'fade',
         }}
       >
-        <Stack.Screen name="HiveForm" component={HiveFormScreen} />
-        <Stack.Screen name="ArchiveHive" component={ArchiveHiveScreen} />
-        <Stack.Screen name="DeleteHive" component={DeleteHiveScreen} />
-        <Stack.Screen name="RestoreHive" component={RestoreHiveScreen} />
-        <Stack.Screen name="RenameYard" component={RenameYardScreen} />
-        <Stack.Screen name="NextCheck" component={NextCheckScreen} />
+        {Object.entries(DIALOG_SCREENS).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof RouteParams}
+            component={component as ComponentType}
+          />
+        ))}
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -55,7 +55,7 @@ export function ChoiceGroup<Value extends string | number>({
   const isSmall = variant !== 'row' && variant !== 'card';
   const stackedColumnCount = isSmall ? undefined : 1;
   const visibleColumnCount = isStacked ? stackedColumnCount : columnCount;
-  const isCramped = isNarrow && visibleColumnCount !== 1 && variant === 'row';
+  const isTextOnly = isNarrow && visibleColumnCount !== 1 && variant === 'row';
 
   function handlePress(pressedValue: Value, pressTime: number): void {
     const isDoubleTap = pressTime - lastPressTimeRef.current < DOUBLE_TAP_MS;
@@ -80,11 +80,11 @@ export function ChoiceGroup<Value extends string | number>({
           <Choice
             key={optionValue}
             {...content}
-            graphic={isCramped ? undefined : content.graphic}
+            graphic={isTextOnly ? undefined : content.graphic}
             variant={variant}
             isSelected={optionValue === value}
             isClearable={onClear !== undefined}
-            hasCheckMark={!isSmall && !isCramped}
+            hasCheckMark={!isSmall && !isTextOnly}
             columnCount={visibleColumnCount}
             onPress={() => handlePress(optionValue, Date.now())}
           />

@@ -3,6 +3,7 @@ import { Platform, TextInput, View, type KeyboardTypeOptions } from 'react-nativ
 import useLatestCallback from 'use-latest-callback';
 
 import { formatNumber } from '../../domain/formatting';
+import { NOT_SET } from '../../domain/labels';
 import type { NumberRule } from '../../domain/limits';
 import { parseNumber, stepNumber } from '../../domain/numbers';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -10,8 +11,6 @@ import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../../theme/typo
 import { Text } from '../Text';
 import { StepButton } from './StepButton';
 import { useFieldFocus } from './useFieldFocus';
-
-const NOT_SET = 'Not set';
 
 /** What every number control needs. The text is the state, so invalid input stays on screen. */
 export interface NumberFieldProps {

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
 import { findNearestIndex } from '../../domain/chartGeometry';
+import { NOT_SET, STRENGTH_UNIT } from '../../domain/labels';
 import { NUMBER_RULES } from '../../domain/limits';
 import { stepNumber } from '../../domain/numbers';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -56,7 +57,7 @@ export function StrengthSlider({
       aria-valuemin={RULE.min}
       aria-valuemax={RULE.max}
       aria-valuenow={value ?? RULE.min}
-      aria-valuetext={value === null ? 'Not set' : `${value} of ${RULE.max}`}
+      aria-valuetext={value === null ? NOT_SET : `${value} ${STRENGTH_UNIT}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onChange(

@@ -1,5 +1,7 @@
 import { MAX_BACKUP_MEGABYTES } from './backupFormat';
 
+const WRONG_FILE_DETAIL = 'Choose the .json file made by Save backup.';
+
 const PROBLEM_MESSAGES = {
   tooLarge: {
     title: 'This file is too large',
@@ -16,11 +18,11 @@ const PROBLEM_MESSAGES = {
   },
   spreadsheet: {
     title: 'This is a spreadsheet, not a backup',
-    detail: 'Choose the .json file made by Save backup.',
+    detail: WRONG_FILE_DETAIL,
   },
   foreign: {
     title: "This isn't a Broodbook backup",
-    detail: 'Choose the .json file made by Save backup.',
+    detail: WRONG_FILE_DETAIL,
   },
   newerVersion: {
     title: 'This backup is from a newer Broodbook',

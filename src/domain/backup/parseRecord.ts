@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { FieldErrors } from '../fieldErrors';
-import { INSPECTION_FIELD_LABELS, TREATMENT_FIELD_LABELS } from '../labels';
+import { INSPECTION_FIELD_LABELS, SCREEN_TITLES, TREATMENT_FIELD_LABELS } from '../labels';
 import { BackupError } from './backupError';
 import { INVALID_VALUE, MISSING_VALUE } from './recordRules';
 
@@ -10,7 +10,7 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
   ...TREATMENT_FIELD_LABELS,
   name: 'Name',
   note: 'Note',
-  nextCheckAt: 'Next check',
+  nextCheckAt: SCREEN_TITLES.nextCheck,
   inspectedOn: 'Date',
   amount: 'Feeding amount',
 };

@@ -9,11 +9,15 @@ import {
   INSPECTION_FIELD_LABELS,
   INSPECTION_KIND_LABELS,
   QUEEN_STATUS_SUMMARIES,
+  SCREEN_TITLES,
+  STRENGTH_RANGE,
+  STRENGTH_UNIT,
 } from '../labels';
 import { getMarkingColor } from '../queen';
 import { formatTreatmentPeriod } from '../treatment';
 import type { CalendarDate, Hive, Inspection, Settings } from '../types';
 import {
+  describeHarvest,
   describeMiteCount,
   describePollen,
   describeWeather,
@@ -51,7 +55,7 @@ function listCareLines({ feedings, treatments, harvestKg, inspectedOn }: Inspect
         .filter(Boolean)
         .join(', '),
     ),
-    harvestKg !== null && `Harvest ${formatKilograms(harvestKg)}`,
+    harvestKg !== null && describeHarvest(harvestKg),
   ];
 }
 
@@ -71,7 +75,7 @@ function createColumns({ tempUnit, miteThreshold }: Settings): PrintColumn<Inspe
       pollenLevel && describePollen(pollenLevel),
     ]),
     createColumn('Strength and bees', 10, ({ strength, beeFrames }) => [
-      strength !== null && `${strength} of 10`,
+      strength !== null && `${strength} ${STRENGTH_UNIT}`,
       formatFrames(beeFrames),
     ]),
     createColumn('Varroa', 12, (visit) => {
@@ -94,7 +98,11 @@ function renderCharts(visits: Inspection[]): HtmlValue {
   const strengthValues = inspections.flatMap(({ strength }) => strength ?? []);
   const honeyValues = inspections.flatMap(({ honeyFrames }) => honeyFrames ?? []);
   const charts = [
-    { title: `${CHART_TITLES.strength} (1–10)`, values: strengthValues, ticks: STRENGTH_TICKS },
+    {
+      title: `${CHART_TITLES.strength} (${STRENGTH_RANGE})`,
+      values: strengthValues,
+      ticks: STRENGTH_TICKS,
+    },
     {
       title: `${CHART_TITLES.honey} (frames)`,
       values: honeyValues,
@@ -107,7 +115,7 @@ function renderCharts(visits: Inspection[]): HtmlValue {
 export function renderHiveReport({ hive, visits, year, settings, today }: HiveReport): string {
   const harvestKg = visits.reduce((total, visit) => total + (visit.harvestKg ?? 0), 0);
   return renderDocument({
-    category: 'Hive record',
+    category: SCREEN_TITLES.hiveReport,
     title: hive.name,
     today,
     facts: {

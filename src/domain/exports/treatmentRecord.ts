@@ -1,5 +1,11 @@
 import { formatDate } from '../formatting';
-import { NO_END_DATE, TREATMENT_FIELD_LABELS, WITHDRAWAL_PERIOD } from '../labels';
+import {
+  NO_END_DATE,
+  SCREEN_TITLES,
+  TREATMENT_FIELD_LABELS,
+  WITHDRAWAL_ENDS,
+  WITHDRAWAL_PERIOD,
+} from '../labels';
 import type { ProgressListener } from '../progress';
 import { calculateWithdrawalEnd } from '../treatment';
 import { describeWithdrawal } from '../treatmentDetails';
@@ -32,7 +38,7 @@ const CSV_COLUMNS: CsvColumn<TreatmentEntry>[] = [
     TREATMENT_FIELD_LABELS[field],
     (entry) => entry[field],
   ]),
-  ['Withdrawal ends', calculateWithdrawalEnd],
+  [WITHDRAWAL_ENDS, calculateWithdrawalEnd],
 ];
 
 export function formatHiveName({ hiveName, isHiveArchived }: TreatmentEntry): string {
@@ -74,7 +80,7 @@ export function renderTreatmentRecord(
   today: CalendarDate,
 ): string {
   return renderDocument({
-    category: 'Treatment record',
+    category: SCREEN_TITLES.treatmentRecord,
     title: yardLabel,
     today,
     facts: {

@@ -5,6 +5,7 @@ import type { InspectionField } from '../inspectionValidation';
 import {
   INSPECTION_FIELD_LABELS,
   INSPECTION_KIND_LABELS,
+  STRENGTH_RANGE,
   TEMPERATURE_UNIT_LABELS,
 } from '../labels';
 import type { ProgressListener } from '../progress';
@@ -45,7 +46,7 @@ function createColumns({ hives, yards, settings: { tempUnit } }: Logbook): CsvCo
     ['Visit type', ({ kind }) => INSPECTION_KIND_LABELS[kind]],
     ...createFieldColumns('queenStatus', 'queenCells', 'broodPattern', 'broodFrames'),
     ...createFieldColumns('honeyFrames', 'pollenLevel'),
-    ['Strength (1–10)', ({ strength }) => strength],
+    [`Strength (${STRENGTH_RANGE})`, ({ strength }) => strength],
     ...createFieldColumns('beeFrames', 'varroaMethod', 'mitesCounted', 'sampleSize'),
     ['Mite rate (%)', calculateInfestationRate],
     ['Feedings', ({ feedings }) => feedings.map(describeFeeding).join('; ')],

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useToday } from '../../context/TodayProvider';
 import { formatDate } from '../../domain/formatting';
+import { ACTION_LABELS, SCREEN_TITLES } from '../../domain/labels';
 import type { AppNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -31,7 +32,7 @@ export function ApiaryHeader({ hasBackButton }: { hasBackButton: boolean }): Rea
         <IconButton
           isFilled
           icon="arrow-left"
-          label="Go back"
+          label={ACTION_LABELS.goBack}
           onPress={() => navigation.goBack()}
         />
       )}
@@ -51,12 +52,12 @@ export function ApiaryHeader({ hasBackButton }: { hasBackButton: boolean }): Rea
               <RowGroup>
                 <ListRow
                   icon={TOPIC_ICONS.archive}
-                  title="Archived hives"
+                  title={SCREEN_TITLES.archivedHives}
                   onPress={() => openRoute('ArchivedHives')}
                 />
                 <ListRow
                   icon="cog-outline"
-                  title="Settings"
+                  title={SCREEN_TITLES.settings}
                   onPress={() => openRoute('Settings')}
                 />
               </RowGroup>

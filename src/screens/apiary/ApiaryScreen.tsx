@@ -15,6 +15,7 @@ import { listHiveSummaries } from '../../db/apiaryRepository';
 import { shouldPromptForBackup } from '../../db/backupRepository';
 import type { CachedQuery } from '../../db/database';
 import type { HiveSummary } from '../../domain/hiveFlags';
+import { INSPECTION_KIND_LABELS, SCREEN_TITLES } from '../../domain/labels';
 import type { CalendarDate } from '../../domain/types';
 import { useCachedQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -53,9 +54,9 @@ export function ApiaryScreen({ navigation, route }: ScreenProps<'Apiary'>): Reac
   if (hives.length === 0) {
     const firstRunFooter = (
       <>
-        <Button label="Add hive" icon="plus" size="footer" onPress={openHiveForm} />
+        <Button label={SCREEN_TITLES.addHive} icon="plus" size="footer" onPress={openHiveForm} />
         <Button
-          label="Restore a backup"
+          label={SCREEN_TITLES.restore}
           variant="plain"
           onPress={() => navigation.navigate('Restore', { source: 'file' })}
         />
@@ -83,13 +84,19 @@ export function ApiaryScreen({ navigation, route }: ScreenProps<'Apiary'>): Reac
   const footer = (
     <ButtonRow>
       <Button
-        label="Quick visit"
+        label={INSPECTION_KIND_LABELS.quick}
         variant="secondary"
         size="footer"
         flex={1}
         onPress={() => navigation.navigate('QuickVisit', {})}
       />
-      <Button label="Add hive" icon="plus" size="footer" flex={1} onPress={openHiveForm} />
+      <Button
+        label={SCREEN_TITLES.addHive}
+        icon="plus"
+        size="footer"
+        flex={1}
+        onPress={openHiveForm}
+      />
     </ButtonRow>
   );
   return (

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useOpenHive } from './useOpenHive';
+import { CARD_CLASSES } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { StrengthBadge } from '../../components/illustrations/StrengthBadge';
 import { Pills, type Pill } from '../../components/Pills';
@@ -12,8 +13,10 @@ import { useToday } from '../../context/TodayProvider';
 import type { FlaggedHive } from '../../domain/apiary';
 import { formatDate } from '../../domain/formatting';
 import type { HiveFlag } from '../../domain/hiveFlags';
+import { DUE_TODAY } from '../../domain/labels';
 import { getDueStatus } from '../../domain/nextCheck';
 import type { CalendarDate } from '../../domain/types';
+import { describeStrength } from '../../domain/visitDescriptions';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const FLAG_STYLES: Record<HiveFlag['kind'], Omit<Pill, 'label'>> = {
@@ -38,7 +41,7 @@ function describeDueDate(
   const date = formatDate(nextCheckAt, today);
   const texts = {
     overdue: `Overdue since ${date}`,
-    dueToday: 'Due today',
+    dueToday: DUE_TODAY,
     upcoming: `Next check ${date}`,
   };
   return { text: texts[status], isOverdue: status === 'overdue' };
@@ -82,7 +85,7 @@ export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps):
     hive.name,
     lastInspection,
     dueDate?.text,
-    hive.strength !== null && `Strength ${hive.strength}`,
+    hive.strength !== null && describeStrength(hive.strength),
     ...hive.flags.map(({ label }) => label),
   ];
 
@@ -96,7 +99,7 @@ export const HiveRow = memo(function HiveRow({ hive, onInspect }: HiveRowProps):
   );
 
   return (
-    <View style={tw`mb-2 rounded-card border border-divider bg-surface`}>
+    <View style={tw.style(CARD_CLASSES, 'mb-2')}>
       <Touchable
         label={spokenParts.filter(Boolean).join(', ')}
         onPressIn={prefetchHive}

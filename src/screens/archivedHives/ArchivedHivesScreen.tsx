@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SaveErrorBanner } from '../../components/Banner';
 import { Button, ButtonRow } from '../../components/Button';
+import { CARD_CLASSES } from '../../components/Card';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { HexagonIcon } from '../../components/illustrations/HexagonIcon';
 import { List } from '../../components/List';
@@ -18,6 +19,7 @@ import { listActiveHives, listArchivedHives, type ArchivedHive } from '../../db/
 import type { NamedHive } from '../../domain/apiary';
 import { describeArchiving } from '../../domain/archive';
 import { formatCount, joinDetails } from '../../domain/formatting';
+import { SCREEN_TITLES } from '../../domain/labels';
 import { validateName } from '../../domain/text';
 import { useQuery } from '../../hooks/useQuery';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -26,7 +28,7 @@ import { restoreHive } from '../../services/hiveService';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PendingScreen } from '../shared/PendingRoutes';
 
-const TITLE = 'Archived hives';
+const TITLE = SCREEN_TITLES.archivedHives;
 
 function loadHives(sql: SqlExecutor): Promise<[ArchivedHive[], NamedHive[]]> {
   return Promise.all([listArchivedHives(sql), listActiveHives(sql)]);
@@ -52,7 +54,7 @@ export function ArchivedHivesScreen({ navigation }: ScreenProps<'ArchivedHives'>
   function renderHive({ item: hive }: { item: ArchivedHive }): ReactElement {
     const { id: hiveId, name, visitCount } = hive;
     return (
-      <View style={tw`mb-3 rounded-card border border-divider bg-surface px-4 pb-4 pt-1`}>
+      <View style={tw.style(CARD_CLASSES, 'mb-3 px-4 pb-4 pt-1')}>
         <ListRow
           icon={TOPIC_ICONS.archive}
           title={name}

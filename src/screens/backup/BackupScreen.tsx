@@ -13,15 +13,16 @@ import { useToday } from '../../context/TodayProvider';
 import { getBackupSummary } from '../../db/backupRepository';
 import { StorageWriteError } from '../../db/errors';
 import { describeBackupStatus } from '../../domain/backup/backupStatus';
+import { SCREEN_TITLES } from '../../domain/labels';
 import type { FileTask } from '../../hooks/useFileTask';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveBackup, shareBackup } from '../../services/backupService';
-import { createHandoffTask, createSaveTask } from '../shared/fileTasks';
+import { createShareTask, createSaveTask } from '../shared/fileTasks';
 import { FileTaskScreen } from '../shared/FileTaskScreen';
 import { PendingScreen } from '../shared/PendingRoutes';
 
-const TITLE = 'Backup and restore';
+const TITLE = SCREEN_TITLES.backup;
 
 /** The date of a backup is written after its file, so a database error does not affect the file. */
 function reportStatusFailure(task: FileTask): FileTask {
@@ -46,7 +47,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const saveTask = createSaveTask('Backup', (onProgress) =>
     saveBackup(services, onProgress).finally(query.reload),
   );
-  const shareTask = createHandoffTask('Backup', (onProgress) =>
+  const shareTask = createShareTask('Backup', (onProgress) =>
     shareBackup(services, onProgress).finally(query.reload),
   );
 

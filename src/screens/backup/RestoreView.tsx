@@ -12,12 +12,13 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { countLogbook, type LogbookCounts } from '../../domain/backup/backupFormat';
 import { formatCount } from '../../domain/formatting';
+import { SCREEN_TITLES } from '../../domain/labels';
 import type { RestoreSource } from '../../services/restoreService';
 import { TaskStatus } from '../shared/TaskStatus';
 
 export const RESTORE_TEXTS = {
   file: {
-    screenTitle: 'Restore a backup',
+    screenTitle: SCREEN_TITLES.restore,
     introTitle: 'Choose a backup file',
     loadLabel: 'Choose file',
     previewTitle: 'In the backup',

@@ -7,6 +7,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useServices } from '../../context/DependencyContext';
 import { getHive } from '../../db/hiveRepository';
 import { listVisitYears } from '../../db/reportRepository';
+import { SCREEN_TITLES } from '../../domain/labels';
 import { useInitialQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { exportHiveReport } from '../../services/exportService';
@@ -15,7 +16,7 @@ import { ALL, createYearOptions, toFilterValue, type FilterChoice } from '../sha
 import { createPdfActions } from '../shared/pdfActions';
 import { PendingScreen } from '../shared/PendingRoutes';
 
-const TITLE = 'Hive record';
+const TITLE = SCREEN_TITLES.hiveReport;
 
 export function HiveReportScreen({ route }: ScreenProps<'HiveReport'>): ReactNode {
   const { hiveId } = route.params;

@@ -8,9 +8,10 @@ import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useServices } from '../../context/DependencyContext';
 import { countStoredRecords } from '../../db/backupRepository';
 import { formatCount } from '../../domain/formatting';
+import { ACTION_LABELS, NO_VISITS } from '../../domain/labels';
 import { useQuery } from '../../hooks/useQuery';
 import { exportVisitCsv } from '../../services/exportService';
-import { createHandoffTask, createSaveTask } from '../shared/fileTasks';
+import { createShareTask, createSaveTask } from '../shared/fileTasks';
 import { FileTaskScreen } from '../shared/FileTaskScreen';
 import { PendingScreen } from '../shared/PendingRoutes';
 
@@ -26,7 +27,7 @@ export function SpreadsheetScreen(): ReactNode {
   const saveTask = createSaveTask(TITLE, async (onProgress) =>
     fileAccess.saveFile(await exportVisitCsv(services, onProgress)),
   );
-  const shareTask = createHandoffTask(TITLE, async (onProgress) =>
+  const shareTask = createShareTask(TITLE, async (onProgress) =>
     fileAccess.shareFile(await exportVisitCsv(services, onProgress)),
   );
   const illustration = <HexagonIcon name={TOPIC_ICONS.spreadsheet} />;
@@ -35,14 +36,14 @@ export function SpreadsheetScreen(): ReactNode {
     <FileTaskScreen
       title={TITLE}
       isEmpty={visitCount === 0}
-      primaryAction={{ label: 'Save CSV', icon: TOPIC_ICONS.backup, task: saveTask }}
+      primaryAction={{ label: ACTION_LABELS.saveCsv, icon: TOPIC_ICONS.backup, task: saveTask }}
       secondaryAction={{ label: 'Share', icon: TOPIC_ICONS.share, task: shareTask }}
     >
       <ScrollBody>
         {visitCount === 0 ? (
           <MessageView
             illustration={illustration}
-            title="No visits yet"
+            title={NO_VISITS}
             message="Record an inspection or a quick visit, then export it here."
           />
         ) : (

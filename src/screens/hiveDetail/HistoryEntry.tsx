@@ -12,7 +12,12 @@ import { useToday } from '../../context/TodayProvider';
 import { describeFeeding } from '../../domain/feeding';
 import { formatDateOrToday, formatNumber } from '../../domain/formatting';
 import type { Inspection } from '../../domain/types';
-import { describeMiteCount, describeVisit, formatKilograms } from '../../domain/visitDescriptions';
+import {
+  describeHarvest,
+  describeMiteCount,
+  describeStrength,
+  describeVisit,
+} from '../../domain/visitDescriptions';
 import type { AppNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -20,7 +25,7 @@ function listVisitPills(visit: Inspection, miteThreshold: number): Pill[] {
   const { strength, honeyFrames, broodFrames, harvestKg } = visit;
   const mites = describeMiteCount(visit, miteThreshold);
   const pills: Pill[] = [];
-  if (strength !== null) pills.push({ label: `Strength ${strength}`, topic: 'strength' });
+  if (strength !== null) pills.push({ label: describeStrength(strength), topic: 'strength' });
   if (honeyFrames !== null)
     pills.push({ label: `Honey ${formatNumber(honeyFrames)}`, topic: 'honey' });
   if (broodFrames !== null)
@@ -29,7 +34,7 @@ function listVisitPills(visit: Inspection, miteThreshold: number): Pill[] {
   else if (mites) pills.push({ label: mites.text, topic: 'varroa' });
   if (harvestKg !== null) {
     pills.push({
-      label: `Harvest ${formatKilograms(harvestKg)}`,
+      label: describeHarvest(harvestKg),
       topic: 'honey',
       icon: TOPIC_ICONS.harvest,
     });

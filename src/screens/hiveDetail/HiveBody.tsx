@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { listMiteSamples, listVisits } from '../../db/historyRepository';
 import { formatCount, joinDetails } from '../../domain/formatting';
+import { NO_VISITS } from '../../domain/labels';
 import { describeQueen } from '../../domain/queen';
 import type { Inspection } from '../../domain/types';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -71,7 +72,7 @@ export function HiveBody({ overview, nextHiveButton }: HiveBodyProps): ReactNode
     visitCount === 0 ? (
       <MessageView
         illustration={<HexagonIcon name={TOPIC_ICONS.hive} />}
-        title="No visits yet"
+        title={NO_VISITS}
         message="Start an inspection when you next open this hive."
       />
     ) : (

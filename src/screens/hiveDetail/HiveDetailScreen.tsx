@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import { useToday } from '../../context/TodayProvider';
+import { INSPECTION_KIND_LABELS, SCREEN_TITLES } from '../../domain/labels';
 import { useCachedQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { createHiveOverviewQuery } from '../../services/hiveOverview';
@@ -37,14 +38,14 @@ function HiveDetail({ navigation, route }: ScreenProps<'HiveDetail'>): ReactNode
       {overview.visitCount > 0 && (
         <IconButton
           icon={TOPIC_ICONS.print}
-          label="Hive record"
+          label={SCREEN_TITLES.hiveReport}
           onPress={() => navigation.navigate('HiveReport', { hiveId })}
         />
       )}
       {isActive && (
         <IconButton
           icon="pencil-outline"
-          label="Edit hive"
+          label={SCREEN_TITLES.editHive}
           onPress={() => navigation.navigate('HiveForm', { hiveId })}
         />
       )}
@@ -56,7 +57,7 @@ function HiveDetail({ navigation, route }: ScreenProps<'HiveDetail'>): ReactNode
   const footer = isActive && (
     <ButtonRow>
       <Button
-        label="Quick visit"
+        label={INSPECTION_KIND_LABELS.quick}
         variant="secondary"
         size="footer"
         flex={1}

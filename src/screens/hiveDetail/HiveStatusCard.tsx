@@ -9,6 +9,7 @@ import { useToday } from '../../context/TodayProvider';
 import { describeArchiving } from '../../domain/archive';
 import { countDaysBetween, getYear } from '../../domain/dates';
 import { formatCount, formatDate, formatTimeOfDay } from '../../domain/formatting';
+import { DUE_TODAY, WITHDRAWAL_ENDS } from '../../domain/labels';
 import { getDueStatus } from '../../domain/nextCheck';
 import { calculateWithdrawalEnd, getTreatmentPhase } from '../../domain/treatment';
 import type { Hive, Treatment } from '../../domain/types';
@@ -51,7 +52,7 @@ function NextCheckRow({ hive: { id: hiveId, nextCheckAt } }: { hive: Hive }): Re
       icon="bell-outline"
       title={
         status === 'dueToday'
-          ? 'Due today'
+          ? DUE_TODAY
           : `Next check ${dayCount === 1 ? 'tomorrow' : `in ${days}`}`
       }
       detail={`${date} at ${formatTimeOfDay(reminderHour, reminderMinute)}`}
@@ -68,7 +69,7 @@ function TreatmentRow({ hiveId, treatment }: { hiveId: string; treatment: Treatm
   const endPrefix = getTreatmentPhase(treatment, today) === 'running' ? 'Running until' : 'Ended';
   const lines = [
     endDate && `${endPrefix} ${formatDate(endDate, today)}`,
-    withdrawalEnd && `Withdrawal ends ${formatDate(withdrawalEnd, today)}`,
+    withdrawalEnd && `${WITHDRAWAL_ENDS} ${formatDate(withdrawalEnd, today)}`,
   ];
   return (
     <ListRow

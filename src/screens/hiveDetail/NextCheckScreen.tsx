@@ -7,6 +7,7 @@ import { useServices } from '../../context/DependencyContext';
 import { useToday } from '../../context/TodayProvider';
 import { getHive } from '../../db/hiveRepository';
 import { addCalendarDays } from '../../domain/dates';
+import { SCREEN_TITLES } from '../../domain/labels';
 import type { CalendarDate } from '../../domain/types';
 import { useInitialQuery } from '../../hooks/useQuery';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -16,7 +17,7 @@ import { IntervalButtons } from '../shared/IntervalButtons';
 import { PendingDialog } from '../shared/PendingRoutes';
 import { DatePicker } from '../shared/Pickers';
 
-const TITLE = 'Next check';
+const TITLE = SCREEN_TITLES.nextCheck;
 
 export function NextCheckScreen({ navigation, route }: ScreenProps<'NextCheck'>): ReactNode {
   const { hiveId } = route.params;

@@ -8,7 +8,7 @@ import { ChartDates } from '../../components/charts/ChartDates';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { calculateZeroBasedTicks, STRENGTH_TICKS } from '../../domain/chartGeometry';
 import { pluralizeNoun } from '../../domain/formatting';
-import { CHART_TITLES } from '../../domain/labels';
+import { CHART_TITLES, STRENGTH_UNIT } from '../../domain/labels';
 import type { TrendPoint } from '../../domain/trend';
 
 export const TrendCard = memo(function TrendCard({ points }: { points: TrendPoint[] }): ReactNode {
@@ -26,7 +26,7 @@ export const TrendCard = memo(function TrendCard({ points }: { points: TrendPoin
             topic="strength"
             values={points.map(({ strength }) => strength)}
             ticks={STRENGTH_TICKS}
-            unit="of 10"
+            unit={STRENGTH_UNIT}
           />
           <Divider />
           <View>

@@ -15,6 +15,7 @@ import { listYards } from '../../db/yardRepository';
 import type { NamedHive } from '../../domain/apiary';
 import { hasErrors } from '../../domain/fieldErrors';
 import { toHiveInput, validateHiveInput, type HiveInput } from '../../domain/hiveInput';
+import { SCREEN_TITLES } from '../../domain/labels';
 import type { Hive, Yard } from '../../domain/types';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
 import { useInitialQuery } from '../../hooks/useQuery';
@@ -130,7 +131,7 @@ function HiveForm({ title, hive, otherHives, yards }: HiveFormProps): ReactNode 
 
 export function HiveFormScreen({ route }: ScreenProps<'HiveForm'>): ReactNode {
   const { hiveId } = route.params;
-  const title = hiveId ? 'Edit hive' : 'Add hive';
+  const title = hiveId ? SCREEN_TITLES.editHive : SCREEN_TITLES.addHive;
   const query = useInitialQuery((sql) =>
     Promise.all([hiveId ? getHive(sql, hiveId) : null, listActiveHives(sql), listYards(sql)]),
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DetailSection } from './detailSections';
+import { CARD_CLASSES } from '../../components/Card';
 import { DetailList, formatSpokenDetails } from '../../components/DetailList';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -19,7 +20,7 @@ export function SectionCard({
   onEdit,
 }: SectionCardProps): ReactNode {
   const { tw } = useTheme();
-  const style = tw`gap-2 rounded-card border border-divider bg-surface p-4`;
+  const style = tw.style(CARD_CLASSES, 'gap-2 p-4');
   const content = (
     <>
       <View style={tw`flex-row items-center gap-2`}>

@@ -10,6 +10,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { groupByYard, type NamedHive } from '../../domain/apiary';
 import { formatCount } from '../../domain/formatting';
+import { ALL_HIVES } from '../../domain/labels';
+import { describeWholeYard } from '../../domain/quickVisit';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -25,10 +27,10 @@ interface PickerOption {
 /** Whole yards come first, so that choosing one never needs scrolling past hives. */
 function listOptions(hives: NamedHive[]): PickerOption[] {
   const groups = groupByYard(hives);
-  const noYardLabel = groups.length === 1 ? 'All hives' : 'All with no yard';
+  const noYardLabel = groups.length === 1 ? ALL_HIVES : 'All with no yard';
   const yardOptions = groups.map((group) => ({
     id: group.id,
-    label: group.yardId === null ? noYardLabel : `All of ${group.name}`,
+    label: group.yardId === null ? noYardLabel : describeWholeYard(group.name),
     detail: formatCount(group.hives.length, 'hive'),
     hiveIds: group.hives.map(({ id }) => id),
   }));

@@ -17,12 +17,12 @@ import { useShowToast } from '../../context/ToastProvider';
 import type { NamedHive } from '../../domain/apiary';
 import { hasErrors } from '../../domain/fieldErrors';
 import { formatCount } from '../../domain/formatting';
-import { INSPECTION_KIND_LABELS } from '../../domain/labels';
+import { ACTION_LABELS, INSPECTION_KIND_LABELS } from '../../domain/labels';
 import { describeSelection, hasMeasurement, validateQuickVisit } from '../../domain/quickVisit';
 import type { Inspection } from '../../domain/types';
 import {
+  getVisibleErrors,
   hasUnsavedChanges,
-  validateEnteredText,
   validateVisitForm,
   type VisitForm,
 } from '../../domain/visitForm';
@@ -69,7 +69,7 @@ export function QuickVisitForm({
 
   const visit = form.inspection;
   const isEditing = visit.status === 'complete';
-  const errors = submitCount > 0 ? validateVisitForm(form) : validateEnteredText(form);
+  const errors = getVisibleErrors(form, submitCount);
   const controls = { form, errors, applyEdit: onUpdateForm, applyChoice: onUpdateForm };
   const visitError = validateQuickVisit(visit, hiveIds.length);
   // Entered measurements stay visible after more hives are chosen, so that they can be cleared.
@@ -107,7 +107,7 @@ export function QuickVisitForm({
         <FieldError message={visitError} />
       )}
       <Button
-        label={isEditing ? 'Save changes' : newVisitLabel}
+        label={isEditing ? ACTION_LABELS.saveChanges : newVisitLabel}
         icon="check"
         size="footer"
         onPress={submitVisit}

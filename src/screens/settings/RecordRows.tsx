@@ -8,6 +8,7 @@ import { useToday } from '../../context/TodayProvider';
 import { getBackupSummary } from '../../db/backupRepository';
 import { describeBackupStatus } from '../../domain/backup/backupStatus';
 import { joinDetails } from '../../domain/formatting';
+import { SCREEN_TITLES } from '../../domain/labels';
 import { useQuery } from '../../hooks/useQuery';
 import type { AppNavigation } from '../../navigation/routes';
 
@@ -20,7 +21,7 @@ export function RecordRows(): ReactNode {
     <RowGroup>
       <ListRow
         icon={TOPIC_ICONS.backup}
-        title="Backup and restore"
+        title={SCREEN_TITLES.backup}
         detail={joinDetails([status?.title, status?.detail])}
         onPress={() => navigation.navigate('Backup')}
       />
@@ -32,7 +33,7 @@ export function RecordRows(): ReactNode {
       />
       <ListRow
         icon={TOPIC_ICONS.treatment}
-        title="Treatment record"
+        title={SCREEN_TITLES.treatmentRecord}
         detail="For the bee inspector"
         onPress={() => navigation.navigate('TreatmentRecord')}
       />

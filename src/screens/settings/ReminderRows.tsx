@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { useSettings } from '../../context/SettingsProvider';
 import { toLocalInstant } from '../../domain/dates';
 import { formatTimeOfDay } from '../../domain/formatting';
+import { ACTION_LABELS } from '../../domain/labels';
 import type { Settings } from '../../domain/types';
 import { useAlertStatus } from '../../hooks/useAlertStatus';
 import type { NotificationPermission } from '../../services/reminderScheduler';
@@ -50,7 +51,11 @@ export function ReminderRows({
         />
         {/* iOS has no notification switch for the app until the app has asked once. */}
         {permission === 'undetermined' && (
-          <ListRow icon="bell-plus-outline" title="Allow alerts" onPress={requestPermission} />
+          <ListRow
+            icon="bell-plus-outline"
+            title={ACTION_LABELS.allowAlerts}
+            onPress={requestPermission}
+          />
         )}
       </RowGroup>
       {isPickerOpen && (

@@ -14,7 +14,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useServices } from '../../context/DependencyContext';
 import { useApplySettings, useSettings } from '../../context/SettingsProvider';
-import { APPEARANCE_LABELS, TEMPERATURE_UNIT_LABELS } from '../../domain/labels';
+import { APPEARANCE_LABELS, SCREEN_TITLES, TEMPERATURE_UNIT_LABELS } from '../../domain/labels';
 import { APPEARANCES, MITE_THRESHOLDS, TEMPERATURE_UNITS, type Settings } from '../../domain/types';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
   return (
     <Screen
-      header={<ScreenHeader title="Settings" onBack={() => navigation.goBack()} />}
+      header={<ScreenHeader title={SCREEN_TITLES.settings} onBack={() => navigation.goBack()} />}
       footer={hasFailed && <SaveErrorBanner onRetry={retrySave} />}
     >
       <ScrollBody>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/DependencyContext';
+import { ACTION_LABELS } from '../../domain/labels';
 import { useAlertStatus } from '../../hooks/useAlertStatus';
 
 export function AlertsOffBanner(): ReactNode {
@@ -10,7 +11,7 @@ export function AlertsOffBanner(): ReactNode {
   if (!areAlertsOff) return null;
   const actions = {
     denied: { label: 'Open settings', onPress: openSettings },
-    undetermined: { label: 'Allow alerts', onPress: requestPermission },
+    undetermined: { label: ACTION_LABELS.allowAlerts, onPress: requestPermission },
     // With permission granted, it was scheduling that failed.
     granted: { label: 'Try again', onPress: () => void reminders.syncReminders() },
   };

@@ -22,7 +22,7 @@ export function createSaveTask(
 }
 
 /** Confirms nothing, because the system does not report whether a share or print was completed. */
-export function createHandoffTask(
+export function createShareTask(
   subject: Subject,
   sendFile: (onProgress: ProgressListener) => Promise<void>,
 ): FileTask {

@@ -1,4 +1,4 @@
-import { createHandoffTask } from './fileTasks';
+import { createShareTask } from './fileTasks';
 import type { FileAction } from './FileTaskScreen';
 import { TOPIC_ICONS } from '../../components/topicIcons';
 import type { FileAccess, PrintDocument } from '../../services/fileAccess';
@@ -11,12 +11,12 @@ export function createPdfActions(
     shareAction: {
       label: 'Share PDF',
       icon: TOPIC_ICONS.share,
-      task: createHandoffTask('PDF', async () => fileAccess.sharePdf(await createDocument())),
+      task: createShareTask('PDF', async () => fileAccess.sharePdf(await createDocument())),
     },
     printAction: {
       label: 'Print',
       icon: TOPIC_ICONS.print,
-      task: createHandoffTask('PDF', async () => fileAccess.printDocument(await createDocument())),
+      task: createShareTask('PDF', async () => fileAccess.printDocument(await createDocument())),
     },
   };
 }

@@ -4,6 +4,7 @@ import { FailureScreen, type FailureDescription } from './FailureScreen';
 import { SAVE_ERROR_MESSAGE } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useDependencies } from '../../context/DependencyContext';
+import { SCREEN_TITLES } from '../../domain/labels';
 import type { StartupFailure } from '../../hooks/useStartup';
 import { pickBackup, replaceDamagedDatabase } from '../../services/restoreService';
 import { RestoreView } from '../backup/RestoreView';
@@ -50,7 +51,11 @@ export function StartupErrorScreen({ failure, onRestart }: StartupErrorScreenPro
       onRetry={onRestart}
       secondaryAction={
         failure === 'unreadable' && (
-          <Button label="Restore a backup" variant="plain" onPress={() => setIsRestoring(true)} />
+          <Button
+            label={SCREEN_TITLES.restore}
+            variant="plain"
+            onPress={() => setIsRestoring(true)}
+          />
         )
       }
     />

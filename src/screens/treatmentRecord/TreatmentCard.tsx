@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '../../components/Card';
+import { CARD_CLASSES, Divider } from '../../components/Card';
 import { DetailList } from '../../components/DetailList';
 import { ListRow } from '../../components/ListRow';
 import { TOPIC_ICONS } from '../../components/topicIcons';
@@ -23,7 +23,7 @@ export const TreatmentCard = memo(function TreatmentCard({
   const today = useToday();
   const { product, yardName, hiveId, inspectionId } = entry;
   return (
-    <View style={tw`mb-3 rounded-card border border-divider bg-surface px-4 pb-4`}>
+    <View style={tw.style(CARD_CLASSES, 'mb-3 px-4 pb-4')}>
       <ListRow
         icon={TOPIC_ICONS.treatment}
         topic="info"

@@ -12,7 +12,7 @@ import type { SqlExecutor } from '../../db/database';
 import { listTreatmentEntries, listTreatmentYears } from '../../db/reportRepository';
 import { listYards } from '../../db/yardRepository';
 import type { TreatmentEntry } from '../../domain/exports/treatmentRecord';
-import { ALL_TIME } from '../../domain/labels';
+import { ACTION_LABELS, ALL_HIVES, ALL_TIME, SCREEN_TITLES } from '../../domain/labels';
 import type { Yard } from '../../domain/types';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
@@ -24,8 +24,8 @@ import { ALL, createYearOptions, toFilterValue, type FilterChoice } from '../sha
 import { createPdfActions } from '../shared/pdfActions';
 import { PendingScreen } from '../shared/PendingRoutes';
 
-const TITLE = 'Treatment record';
-const ALL_HIVES = 'All hives';
+const TITLE = SCREEN_TITLES.treatmentRecord;
+
 const INITIAL_CARD_COUNT = 3;
 
 function loadFilterValues(sql: SqlExecutor): Promise<[number[], Yard[]]> {
@@ -104,7 +104,11 @@ export function TreatmentRecordScreen(): ReactNode {
       title={TITLE}
       isEmpty={entries.data.length === 0}
       primaryAction={shareAction}
-      secondaryAction={{ label: 'Save CSV', icon: TOPIC_ICONS.spreadsheet, task: csvTask }}
+      secondaryAction={{
+        label: ACTION_LABELS.saveCsv,
+        icon: TOPIC_ICONS.spreadsheet,
+        task: csvTask,
+      }}
       headerAction={printAction}
     >
       <List

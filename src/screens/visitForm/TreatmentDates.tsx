@@ -34,19 +34,19 @@ export function TreatmentDates({ treatment, onChange, error }: TreatmentDatesPro
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<'startDate' | 'endDate' | null>(null);
   const { startDate, endDate, hasReminder } = treatment;
-  const [ownEndDate, setOwnEndDate] = useState(endDate);
+  const [userEndDate, setUserEndDate] = useState(endDate);
 
   /** An end date that the user did not set came from a recalled duration, so it follows the start. */
   function changeStartDate(date: CalendarDate): void {
     onChange((current) =>
-      current.endDate === ownEndDate
+      current.endDate === userEndDate
         ? { ...current, startDate: date }
         : moveTreatment(current, date, today),
     );
   }
 
   function changeEndDate(date: CalendarDate | null): void {
-    setOwnEndDate(date);
+    setUserEndDate(date);
     onChange((current) => setEndDate(current, date, today));
   }
 

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSettings } from '../../context/SettingsProvider';
 import { useToday } from '../../context/TodayProvider';
 import { formatDateOrToday } from '../../domain/formatting';
+import { ACTION_LABELS, SCREEN_TITLES } from '../../domain/labels';
 import type { Inspection } from '../../domain/types';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IntervalButtons } from '../shared/IntervalButtons';
@@ -33,7 +34,9 @@ function FinishActions({
 }: FinishActionsProps): ReactNode {
   const { tw } = useTheme();
   if (isEditing)
-    return <Button label="Save changes" icon="check" size="footer" onPress={saveChanges} />;
+    return (
+      <Button label={ACTION_LABELS.saveChanges} icon="check" size="footer" onPress={saveChanges} />
+    );
   if (!isLatest) {
     return (
       <>
@@ -61,7 +64,7 @@ function FinishActions({
     <>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-2 pl-1`}>
         <Text role="heading" variant="title">
-          Next check
+          {SCREEN_TITLES.nextCheck}
         </Text>
         <Button label="No reminder" variant="secondary" onPress={finishWithoutReminder} />
       </View>

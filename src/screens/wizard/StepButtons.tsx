@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, ButtonRow } from '../../components/Button';
+import { ACTION_LABELS } from '../../domain/labels';
 
 interface StepButtonsProps {
   returnsToFinish: boolean;
@@ -31,7 +32,12 @@ export function StepButtons({
         onPress={() => onChangeStep('next')}
       />
       {onSaveChanges && (
-        <Button label="Save changes" size="footer" flex={2.4} onPress={onSaveChanges} />
+        <Button
+          label={ACTION_LABELS.saveChanges}
+          size="footer"
+          flex={2.4}
+          onPress={onSaveChanges}
+        />
       )}
     </ButtonRow>
   );

@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { FinishView } from './FinishView';
 import { StepButtons } from './StepButtons';
-import { StepHeading } from './StepProgress';
+import { StepHeading } from './StepHeading';
 import { CurrentStep, StepPropsContext } from './steps/CurrentStep';
 import type { StepProps } from './steps/stepProps';
 import { useAutoAdvance } from './useAutoAdvance';

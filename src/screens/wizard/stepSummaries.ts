@@ -5,6 +5,7 @@ import { formatCount, formatNumber, joinDetails } from '../../domain/formatting'
 import {
   NOT_RECORDED,
   QUEEN_STATUS_SUMMARIES,
+  STRENGTH_UNIT,
   TEMPERAMENT_LABELS,
   VARROA_METHOD_LABELS,
 } from '../../domain/labels';
@@ -14,6 +15,7 @@ import {
   describeBroodPattern,
   describeMiteCount,
   describePollen,
+  describeStrength,
   describeWeather,
 } from '../../domain/visitDescriptions';
 import { STEP_IDS, type StepId } from '../../domain/wizardSteps';
@@ -84,7 +86,7 @@ function summarizeStrength(input: SummaryInput): StepSummary {
   return {
     icon: TOPIC_ICONS.strength,
     topic: 'strength',
-    title: strength === null ? NOT_RECORDED : `Strength ${strength} of 10`,
+    title: strength === null ? NOT_RECORDED : `${describeStrength(strength)} ${STRENGTH_UNIT}`,
     detail: joinDetails([
       describeChange(input, 'strength'),
       beeFrames !== null && `${formatCount(beeFrames, 'frame')} of bees`,

@@ -15,8 +15,8 @@ import { hasErrors } from '../../domain/fieldErrors';
 import type { Inspection, ReminderDays } from '../../domain/types';
 import {
   createVisitForm,
+  getVisibleErrors,
   hasUnsavedChanges,
-  validateEnteredText,
   validateVisitForm,
 } from '../../domain/visitForm';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -87,7 +87,7 @@ export function useWizard(start: WizardStart): Wizard {
     isBlank,
     controls: {
       form,
-      errors: submitCount > 0 ? validateVisitForm(form) : validateEnteredText(form),
+      errors: getVisibleErrors(form, submitCount),
       applyEdit: (update) => dispatch({ type: 'edit', update }),
       applyChoice: (update) => dispatch({ type: isEditing ? 'edit' : 'choose', update }),
     },

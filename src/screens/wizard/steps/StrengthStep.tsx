@@ -8,6 +8,7 @@ import { Field } from '../../../components/form/Field';
 import { Stepper } from '../../../components/form/Stepper';
 import { StrengthSlider } from '../../../components/form/StrengthSlider';
 import { Text } from '../../../components/Text';
+import { STRENGTH_UNIT } from '../../../domain/labels';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { bindNumberField, changeFields } from '../../visitForm/formControls';
 
@@ -26,7 +27,7 @@ export function StrengthStep({ controls, previous }: StepProps): ReactNode {
           error={score.error}
         >
           <View style={tw`py-1`}>
-            <Stepper {...score} size="display" unit="of 10" />
+            <Stepper {...score} size="display" unit={STRENGTH_UNIT} />
           </View>
           <StrengthSlider
             label="Strength"
