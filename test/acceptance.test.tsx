@@ -132,11 +132,11 @@ test('9. Permission denied: the due date is stored and the "Alerts are off" bann
 });
 
 test('10. Offline: adding, inspecting and viewing charts make no network request', async () => {
-  const connect = jest.fn(() => {
+  const sendRequest = jest.fn(() => {
     throw new TypeError('Network request failed');
   });
   for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
-    Object.defineProperty(globalThis, name, { value: connect, configurable: true });
+    Object.defineProperty(globalThis, name, { value: sendRequest, configurable: true });
   }
   await renderApp();
 
@@ -145,7 +145,7 @@ test('10. Offline: adding, inspecting and viewing charts make no network request
 
   expect(screen.getByLabelText('Colony strength, oldest first: 6')).toBeOnTheScreen();
   expect(screen.getByLabelText('Honey stores, oldest first: 4')).toBeOnTheScreen();
-  expect(connect).not.toHaveBeenCalled();
+  expect(sendRequest).not.toHaveBeenCalled();
 });
 
 test('11. Delete cascade: the hive is gone and no reminder remains pending', async () => {

@@ -22,7 +22,10 @@ const logbook = {
   ],
 };
 
-/** `path` opens the screen, `field` is then typed into, and only after the write does `expectedRow` select one row. */
+/**
+ * `path` lists the buttons that open the screen, and `field` is a label with the text to enter.
+ * `expectedRow` is a FROM clause that selects exactly one row after the write, and not before.
+ */
 const WRITES = [
   {
     name: 'adding a hive',

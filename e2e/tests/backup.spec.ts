@@ -43,34 +43,47 @@ test('a backup restored into a fresh install has the same hives and pending remi
   await expect(app.getReminders('Pending')).toHaveText(originalReminders);
 });
 
-test('the large scenario backs up, restores and exports with visible progress', async ({
-  app,
-  page,
-}) => {
-  test.slow();
-  await app.open('?scenario=large');
-  await app.tapButtons('Menu', 'Settings', 'Backup and restore');
-  let backupPath;
-  let csvPath;
-
-  const backupProgress = await recordProgress(page, async () => {
-    backupPath = await app.downloadFile('Save backup');
+test.describe('the large scenario', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open('?scenario=large');
+    await app.tapButtons('Menu', 'Settings');
   });
-  await app.tapButtons('Restore a backup');
-  await app.chooseFile(backupPath);
-  await expect(app.getText('In the backup')).toBeVisible({ timeout: BULK_TIMEOUT_MS });
-  const restoreProgress = await recordProgress(page, async () => {
-    await app.tapButtons('Restore');
-    await expect(app.getText('250 hives and 25,000 visits')).toBeVisible({
-      timeout: BULK_TIMEOUT_MS,
+
+  test('backs up with visible progress', async ({ app, page }) => {
+    await app.tapButtons('Backup and restore');
+
+    const progressValues = await recordProgress(page, () => app.downloadFile('Save backup'));
+
+    expect(progressValues.length).toBeGreaterThan(5);
+  });
+
+  test('restores with visible progress', async ({ app, page }) => {
+    test.slow();
+    await app.tapButtons('Backup and restore');
+    const backupPath = await app.downloadFile('Save backup');
+    await app.tapButtons('Restore a backup');
+    await app.chooseFile(backupPath);
+    await expect(app.getText('In the backup')).toBeVisible({ timeout: BULK_TIMEOUT_MS });
+
+    const progressValues = await recordProgress(page, async () => {
+      await app.tapButtons('Restore');
+      await expect(app.getText('250 hives and 25,000 visits')).toBeVisible({
+        timeout: BULK_TIMEOUT_MS,
+      });
     });
-  });
-  await app.tapButtons('Done', 'Menu', 'Settings', 'Export a spreadsheet');
-  const exportProgress = await recordProgress(page, async () => {
-    csvPath = await app.downloadFile('Save CSV');
+
+    expect(progressValues.length).toBeGreaterThan(5);
   });
 
-  for (const values of [backupProgress, restoreProgress, exportProgress])
-    expect(values.length).toBeGreaterThan(5);
-  expect(readFileSync(csvPath, 'utf8').trim().split('\r\n')).toHaveLength(25_001);
+  test('exports every visit with visible progress', async ({ app, page }) => {
+    await app.tapButtons('Export a spreadsheet');
+    let csvPath;
+
+    const progressValues = await recordProgress(page, async () => {
+      csvPath = await app.downloadFile('Save CSV');
+    });
+
+    expect(progressValues.length).toBeGreaterThan(5);
+    expect(readFileSync(csvPath, 'utf8').trim().split('\r\n')).toHaveLength(25_001);
+  });
 });

@@ -52,7 +52,7 @@ test('the reference visit takes 21 taps from Apiary through Hive Detail', async 
   expect(app.tapCount).toBe(21);
 });
 
-test("it takes 20 taps for a round's first hive", async ({ app }) => {
+test("the reference visit takes 20 taps for a round's first hive", async ({ app }) => {
   await openYard(app);
 
   await app.tapButtons('Inspect Hive 1');
@@ -65,7 +65,7 @@ for (const [isAutoAdvancing, expectedTapCount] of [
   [false, 18],
   [true, 13],
 ]) {
-  test(`it takes ${expectedTapCount} taps for a later hive with auto-advance ${isAutoAdvancing ? 'on' : 'off'}`, async ({
+  test(`the reference visit takes ${expectedTapCount} taps for a later hive with auto-advance ${isAutoAdvancing ? 'on' : 'off'}`, async ({
     app,
   }) => {
     await openYard(app, { isAutoAdvanceEnabled: isAutoAdvancing });

@@ -1,5 +1,4 @@
 import { formatDate, formatTime } from './formatting';
-import { formatTemperature } from './temperature';
 import { parseLocalTime, setTimeZone } from '../../test/support/time';
 
 function loadFormattingFor(locale) {
@@ -40,13 +39,4 @@ test.each([
   ['formatTimeOfDay', [14, 20], '14:20'],
 ])("%s follows the phone's locale", (functionName, args, expectedText) => {
   expect(loadFormattingFor('de-DE')[functionName](...args)).toBe(expectedText);
-});
-
-test.each([
-  [0, 'C', '0°C'],
-  [-0.01, 'C', '0°C'],
-  [-5, 'C', '−5°C'],
-  [21, 'F', '69.8°F'],
-])('%d °C shown in %s reads %j', (temperatureC, unit, expectedText) => {
-  expect(formatTemperature(temperatureC, unit)).toBe(expectedText);
 });

@@ -13,24 +13,24 @@ const now = parseLocalTime('2027-06-17 15:40');
 const draft = buildDraft({ id: 'hive' }, now);
 
 describe('queen cells', () => {
-  const withAutomaticCell = setQueenStatus(draft, 'cellsPresent');
+  const draftWithAutomaticCell = setQueenStatus(draft, 'cellsPresent');
 
   test('default to 0', () => {
     expect(draft.queenCells).toBe(0);
   });
 
   test('rise from 0 to 1 with "Queen cells present"', () => {
-    expect(withAutomaticCell.queenCells).toBe(1);
+    expect(draftWithAutomaticCell.queenCells).toBe(1);
   });
 
   test('lose the automatic 1 with another status', () => {
-    expect(setQueenStatus(withAutomaticCell, 'seen').queenCells).toBe(0);
+    expect(setQueenStatus(draftWithAutomaticCell, 'seen').queenCells).toBe(0);
   });
 
   test('keep a 1 that the user entered, with any status', () => {
-    expect(setQueenStatus(setFields(withAutomaticCell, { queenCells: 1 }), 'seen').queenCells).toBe(
-      1,
-    );
+    expect(
+      setQueenStatus(setFields(draftWithAutomaticCell, { queenCells: 1 }), 'seen').queenCells,
+    ).toBe(1);
   });
 });
 
@@ -50,7 +50,7 @@ describe('the varroa method', () => {
 });
 
 describe('changing the date', () => {
-  const withPrefilledWeather = prefillWeather(draft, {
+  const draftWithPrefilledWeather = prefillWeather(draft, {
     weatherCondition: 'sunny',
     temperatureC: 0,
     wind: 'light',
@@ -72,7 +72,7 @@ describe('changing the date', () => {
   });
 
   test('clears prefilled weather', () => {
-    expect(setInspectionDate(withPrefilledWeather, '2027-06-10', now)).toMatchObject({
+    expect(setInspectionDate(draftWithPrefilledWeather, '2027-06-10', now)).toMatchObject({
       weatherCondition: null,
       temperatureC: null,
       wind: null,
@@ -80,26 +80,28 @@ describe('changing the date', () => {
   });
 
   test('keeps the weather values that the user chose', () => {
-    const withOwnWind = setFields(withPrefilledWeather, { wind: 'strong' });
+    const draftWithChosenWind = setFields(draftWithPrefilledWeather, { wind: 'strong' });
 
-    expect(setInspectionDate(withOwnWind, '2027-06-10', now)).toMatchObject({
+    expect(setInspectionDate(draftWithChosenWind, '2027-06-10', now)).toMatchObject({
       weatherCondition: null,
       wind: 'strong',
     });
   });
 
   test('moves only the treatments that started on the previous date, keeping their duration', () => {
-    const withTreatments = buildDraft({ id: 'hive' }, now, {
+    const draftWithTreatments = buildDraft({ id: 'hive' }, now, {
       treatments: [{ durationDays: 14 }, { startDate: '2027-06-01' }],
     });
 
-    expect(setInspectionDate(withTreatments, '2027-06-10', now).treatments).toMatchObject([
+    expect(setInspectionDate(draftWithTreatments, '2027-06-10', now).treatments).toMatchObject([
       { startDate: '2027-06-10', endDate: '2027-06-24' },
       { startDate: '2027-06-01' },
     ]);
   });
 
   test('to the same date changes nothing', () => {
-    expect(setInspectionDate(withPrefilledWeather, '2027-06-17', now)).toBe(withPrefilledWeather);
+    expect(setInspectionDate(draftWithPrefilledWeather, '2027-06-17', now)).toBe(
+      draftWithPrefilledWeather,
+    );
   });
 });

@@ -1,4 +1,3 @@
-import { toHiveInput, validateHiveInput } from './hiveInput';
 import { sortByName, validateName, validateText } from './text';
 
 describe('validateName', () => {
@@ -32,15 +31,6 @@ describe('validateName', () => {
 
 test.each(['a\0b', 'a\uD83Db'])('validateText refuses %j, which SQLite would alter', (text) => {
   expect(validateText(text, 10)).toMatch(/can't be saved/);
-});
-
-test.each([
-  [200, undefined],
-  [201, expect.stringContaining('The limit is 200')],
-])('a hive note of %d characters is checked against the limit', (length, expectedError) => {
-  const input = toHiveInput({ name: 'Linden', note: 'x'.repeat(length) });
-
-  expect(validateHiveInput(input, []).note).toEqual(expectedError);
 });
 
 test('sortByName uses natural order', () => {

@@ -10,8 +10,12 @@ import {
 
 const TODAY = '2027-09-01';
 const blankTreatment = createTreatment('treatment', { id: 'visit', inspectedOn: TODAY });
-const openEnded = { ...blankTreatment, product: 'Thymol gel' };
-const withWithdrawal = { ...openEnded, endDate: '2027-09-12', withdrawalDays: 14 };
+const treatmentWithoutEnd = { ...blankTreatment, product: 'Thymol gel' };
+const treatmentWithWithdrawal = {
+  ...treatmentWithoutEnd,
+  endDate: '2027-09-12',
+  withdrawalDays: 14,
+};
 
 describe('validateTreatment', () => {
   test.each([
@@ -19,30 +23,30 @@ describe('validateTreatment', () => {
     ['an end on the start date', { endDate: TODAY }],
     ['0 withdrawal days and no end date', { withdrawalDays: 0 }],
   ])('accepts %s', (_description, values) => {
-    expect(validateTreatment({ ...openEnded, ...values })).toEqual({});
+    expect(validateTreatment({ ...treatmentWithoutEnd, ...values })).toEqual({});
   });
 
   test('requires a product', () => {
-    expect(validateTreatment({ ...openEnded, product: ' ' })).toEqual({
+    expect(validateTreatment({ ...treatmentWithoutEnd, product: ' ' })).toEqual({
       product: 'Enter the product name.',
     });
   });
 
   test('refuses an end before the start', () => {
-    expect(validateTreatment({ ...openEnded, endDate: '2027-08-31' }).endDate).toMatch(
+    expect(validateTreatment({ ...treatmentWithoutEnd, endDate: '2027-08-31' }).endDate).toMatch(
       /before the start/,
     );
   });
 
   test('requires an end date for withdrawal days above 0', () => {
-    expect(validateTreatment({ ...openEnded, withdrawalDays: 1 }).endDate).toMatch(
+    expect(validateTreatment({ ...treatmentWithoutEnd, withdrawalDays: 1 }).endDate).toMatch(
       /Set an end date/,
     );
   });
 });
 
 test('the withdrawal period counts from the end date', () => {
-  expect(calculateWithdrawalEnd(withWithdrawal)).toBe('2027-09-26');
+  expect(calculateWithdrawalEnd(treatmentWithWithdrawal)).toBe('2027-09-26');
 });
 
 test.each([
@@ -53,16 +57,16 @@ test.each([
   ['2027-09-26', 'withdrawal'],
   ['2027-09-27', null],
 ])('on %s the phase is %s', (date, expectedPhase) => {
-  expect(getTreatmentPhase(withWithdrawal, date)).toBe(expectedPhase);
+  expect(getTreatmentPhase(treatmentWithWithdrawal, date)).toBe(expectedPhase);
 });
 
 describe('a treatment without an end date', () => {
   test('is not running', () => {
-    expect(getTreatmentPhase(openEnded, TODAY)).toBeNull();
+    expect(getTreatmentPhase(treatmentWithoutEnd, TODAY)).toBeNull();
   });
 
   test('reads "No end date"', () => {
-    expect(formatTreatmentPeriod(openEnded, TODAY)).toBe('Sep 1 · No end date');
+    expect(formatTreatmentPeriod(treatmentWithoutEnd, TODAY)).toBe('Sep 1 · No end date');
   });
 });
 
@@ -72,19 +76,20 @@ describe('setEndDate', () => {
     [TODAY, false],
     [null, false],
   ])('to %s sets hasReminder to %s', (endDate, hasReminder) => {
-    expect(setEndDate(openEnded, endDate, TODAY)).toMatchObject({ hasReminder });
+    expect(setEndDate(treatmentWithoutEnd, endDate, TODAY)).toMatchObject({ hasReminder });
   });
 
   test('leaves off a reminder that the user switched off', () => {
     expect(
-      setEndDate({ ...withWithdrawal, hasReminder: false }, '2027-09-20', TODAY).hasReminder,
+      setEndDate({ ...treatmentWithWithdrawal, hasReminder: false }, '2027-09-20', TODAY)
+        .hasReminder,
     ).toBe(false);
   });
 });
 
 describe('applyRecentProduct', () => {
   const recent = {
-    ...withWithdrawal,
+    ...treatmentWithWithdrawal,
     dose: '1 tray',
     startDate: '2026-08-01',
     endDate: '2026-08-15',

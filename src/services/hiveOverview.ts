@@ -10,6 +10,8 @@ import { getTreatmentPhase } from '../domain/treatment';
 import type { TrendPoint } from '../domain/trend';
 import type { CalendarDate, Hive, Treatment } from '../domain/types';
 
+const PREFETCH_TIMEOUT_MS = 200;
+
 /** What Hive Detail shows before any scrolling. */
 export interface HiveOverview {
   hive: Hive;
@@ -59,10 +61,16 @@ export function createHiveOverviewQuery(params: OverviewParams): CachedQuery<Hiv
   };
 }
 
-/** Lets Hive Detail open with its content. Never rejects: that screen reports a failed read. */
+/**
+ * Lets Hive Detail open with its content. It also resolves after a failure or a timeout, because
+ * that screen has its own error and loading states.
+ */
 export async function prefetchHiveOverview(
   database: Database,
   params: OverviewParams,
 ): Promise<void> {
-  await database.runCachedQuery(createHiveOverviewQuery(params)).catch(() => undefined);
+  await Promise.race([
+    database.runCachedQuery(createHiveOverviewQuery(params)).catch(() => undefined),
+    new Promise((resolve) => setTimeout(resolve, PREFETCH_TIMEOUT_MS)),
+  ]);
 }

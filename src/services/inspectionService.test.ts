@@ -19,8 +19,8 @@ import { listVisits } from '../db/historyRepository';
 import { setInspectionDate } from '../domain/inspection';
 
 const hive = buildHive('Linden', { nextCheckAt: '2027-06-22' });
-const earlier = buildInspection(hive, parseLocalTime('2027-05-20'), { reminderDays: 14 });
-const latest = buildInspection(hive, parseLocalTime('2027-06-15 09:00'), {
+const earlierInspection = buildInspection(hive, parseLocalTime('2027-05-20'), { reminderDays: 14 });
+const latestInspection = buildInspection(hive, parseLocalTime('2027-06-15 09:00'), {
   reminderDays: 7,
   feedings: [{}],
   treatments: [{}],
@@ -30,7 +30,7 @@ function createServices(options) {
   return createTestServices({
     now: '2027-06-17 15:40',
     hives: [hive],
-    inspections: [earlier, latest],
+    inspections: [earlierInspection, latestInspection],
     ...options,
   });
 }
@@ -107,7 +107,7 @@ describe('completeInspection', () => {
     const visits = await services.database.runQuery((sql) =>
       listVisits(sql, hive.id, { limit: 2, offset: 0 }),
     );
-    expect(visits.map(({ id }) => id)).toEqual([draft.id, latest.id]);
+    expect(visits.map(({ id }) => id)).toEqual([draft.id, latestInspection.id]);
   });
 
   test('commits before the permission prompt is answered', async () => {
@@ -131,10 +131,20 @@ describe('completeInspection', () => {
 
 describe('editInspection', () => {
   test.each([
-    ['the latest inspection recalculates', latest, '2027-06-12', '2027-06-19'],
-    ['an earlier inspection keeps', earlier, '2027-05-18', '2027-06-22'],
-    ['an inspection that becomes the latest recalculates', earlier, '2027-06-16', '2027-06-30'],
-    ['an inspection that stops being the latest keeps', latest, '2027-05-01', '2027-06-22'],
+    ['the latest inspection recalculates', latestInspection, '2027-06-12', '2027-06-19'],
+    ['an earlier inspection keeps', earlierInspection, '2027-05-18', '2027-06-22'],
+    [
+      'an inspection that becomes the latest recalculates',
+      earlierInspection,
+      '2027-06-16',
+      '2027-06-30',
+    ],
+    [
+      'an inspection that stops being the latest keeps',
+      latestInspection,
+      '2027-05-01',
+      '2027-06-22',
+    ],
   ])(
     'a new date for %s the next check',
     async (_description, inspection, date, expectedDueDate) => {
@@ -152,7 +162,7 @@ describe('editInspection', () => {
       const services = await createServices();
       await moveNextCheck(services, hive.id, date);
 
-      await changeDate(services, latest, '2027-06-12');
+      await changeDate(services, latestInspection, '2027-06-12');
 
       expect(await readNextCheck(services)).toBe(date);
     },
@@ -163,19 +173,19 @@ describe('editInspection', () => {
     await archiveHive(services, hive.id, null);
     await restoreHive(services, hive.id, hive.name);
 
-    await changeDate(services, latest, '2027-06-12');
+    await changeDate(services, latestInspection, '2027-06-12');
 
     expect(await readNextCheck(services)).toBeNull();
   });
 
   test('of the notes of a May visit in July changes neither its date nor the next check', async () => {
-    const services = await createServices({ now: '2027-07-10', inspections: [earlier] });
+    const services = await createServices({ now: '2027-07-10', inspections: [earlierInspection] });
 
-    await editInspection(services, { ...earlier, notes: 'Corrected' });
+    await editInspection(services, { ...earlierInspection, notes: 'Corrected' });
 
     expect(await services.readLogbook()).toMatchObject({
       hives: [{ nextCheckAt: '2027-06-22' }],
-      inspections: [{ notes: 'Corrected', inspectedAt: earlier.inspectedAt }],
+      inspections: [{ notes: 'Corrected', inspectedAt: earlierInspection.inspectedAt }],
     });
   });
 });
@@ -184,7 +194,7 @@ describe('deleteInspection', () => {
   test('removes its feedings and treatments', async () => {
     const services = await createServices();
 
-    await deleteInspection(services, latest.id);
+    await deleteInspection(services, latestInspection.id);
 
     expect(['feedings', 'treatments'].map((table) => services.storage.countRows(table))).toEqual([
       0, 0,
@@ -194,7 +204,7 @@ describe('deleteInspection', () => {
   test('of the latest inspection keeps the reminder', async () => {
     const services = await createServices();
 
-    await deleteInspection(services, latest.id);
+    await deleteInspection(services, latestInspection.id);
     await flushPromises();
 
     expect(services.reminderScheduler.listPending()).toMatchObject([

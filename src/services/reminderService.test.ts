@@ -186,7 +186,7 @@ describe('with 250 hives due on consecutive days', () => {
     expect(listIds(reminderScheduler.listPending())).toEqual(listIds(hives.slice(0, 60)));
   });
 
-  test('those that wait their turn do not count as alerts being off', async () => {
+  test('the reminders beyond the limit do not count as alerts being off', async () => {
     const { reminders } = await createServices({ hives });
 
     expect(reminders.getAlertStatus().areAlertsOff).toBe(false);

@@ -35,7 +35,7 @@ export class LogbookModel {
     this.inspections = this.inspections.filter((inspection) => !isRemoved(inspection));
   }
 
-  putInspection(inspection) {
+  upsertInspection(inspection) {
     this.removeInspections(({ id }) => id === inspection.id);
     this.inspections.push(inspection);
   }

@@ -34,14 +34,14 @@ function fillDraft({ services, model }, hive, values) {
 }
 
 /** The service generates the ids of each copy, so they alone are taken from the stored record. */
-function adoptIds(visit, { id, feedings, treatments }) {
-  const adoptChildIds = (children, storedChildren) =>
+function copyStoredIds(visit, { id, feedings, treatments }) {
+  const copyChildIds = (children, storedChildren) =>
     children.map((child, index) => ({ ...child, id: storedChildren[index].id, inspectionId: id }));
   return {
     ...visit,
     id,
-    feedings: adoptChildIds(visit.feedings, feedings),
-    treatments: adoptChildIds(visit.treatments, treatments),
+    feedings: copyChildIds(visit.feedings, feedings),
+    treatments: copyChildIds(visit.treatments, treatments),
   };
 }
 
@@ -57,7 +57,7 @@ export const VISIT_OPERATIONS = [
         isStored: model.findDraft(hive.id) !== undefined,
       });
       await writeDraft(draft);
-      model.putInspection(draft);
+      model.upsertInspection(draft);
       simulation.lastAutosave = { services, draft, writeDraft };
     },
   ),
@@ -84,7 +84,7 @@ export const VISIT_OPERATIONS = [
       const draft = backdateInspection(fillDraft(simulation, hive, values), daysAgo, now);
       await completeInspection(services, draft, reminderDays);
       const inspection = toCompleteInspection({ ...draft, reminderDays }, now);
-      model.putInspection(inspection);
+      model.upsertInspection(inspection);
       model.applyReminderChoice(inspection);
     },
   ),
@@ -101,7 +101,7 @@ export const VISIT_OPERATIONS = [
         now,
       );
       await editInspection(services, editedVisit);
-      model.putInspection(editedVisit);
+      model.upsertInspection(editedVisit);
       const hasNewDate = editedVisit.inspectedOn !== visit.inspectedOn;
       if (hasNewDate && visit.reminderDays && !model.getHive(visit.hiveId).isNextCheckManual)
         model.applyReminderChoice(editedVisit);
@@ -131,8 +131,8 @@ export const VISIT_OPERATIONS = [
       const { inspections } = await device.readLogbook();
       for (const hiveId of hiveIds) {
         const storedVisit = inspections.findLast((inspection) => inspection.hiveId === hiveId);
-        model.putInspection(
-          adoptIds(toCompleteInspection({ ...template, hiveId }, now), storedVisit),
+        model.upsertInspection(
+          copyStoredIds(toCompleteInspection({ ...template, hiveId }, now), storedVisit),
         );
       }
     },

@@ -37,8 +37,8 @@ export class TestStorage {
     return rows;
   }
 
-  countRows(table) {
-    return this.selectRows(`SELECT count(*) AS rowCount FROM ${table}`)[0].rowCount;
+  countRows(fromClause) {
+    return this.selectRows(`SELECT count(*) AS rowCount FROM ${fromClause}`)[0].rowCount;
   }
 
   setWritesFailing(isFailing) {

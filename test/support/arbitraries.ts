@@ -13,22 +13,24 @@ import { NUMBER_RULES, TEXT_LIMITS } from '../../src/domain/limits';
 import { createNameKey, sortByName } from '../../src/domain/text';
 import * as types from '../../src/domain/types';
 
-const createChoice = (values) => fc.constantFrom(...values);
+const createChoiceArbitrary = (values) => fc.constantFrom(...values);
 
-function createNumber({ min, max, precision }) {
+function createNumberArbitrary({ min, max, precision }) {
   const scale = Math.round(1 / precision);
   return fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
 }
 
-function createText(maxLength) {
+function createTextArbitrary(maxLength) {
   const anyCodePoint = fc
     .string({ unit: 'binary', minLength: 1, maxLength: 1 })
     .filter((text) => text !== '\0');
-  const unit = fc.oneof(anyCodePoint, createChoice([...`aÖ🐝 '"\\,;=<>&\n\r\t`]));
+  const unit = fc.oneof(anyCodePoint, createChoiceArbitrary([...`aÖ🐝 '"\\,;=<>&\n\r\t`]));
   return fc.string({ unit, maxLength }).map((text) => text.trim());
 }
 
-const nameArbitrary = createText(TEXT_LIMITS.name).filter((name) => createNameKey(name) !== '');
+const nameArbitrary = createTextArbitrary(TEXT_LIMITS.name).filter(
+  (name) => createNameKey(name) !== '',
+);
 const instantArbitrary = fc.date({
   min: new Date(2020, 0),
   max: new Date(2030, 0),
@@ -36,32 +38,32 @@ const instantArbitrary = fc.date({
 });
 
 const feedingArbitrary = fc.record({
-  type: createChoice(types.FEEDING_TYPES),
-  amount: createNumber(NUMBER_RULES.feedingAmount),
-  unit: createChoice(types.FEEDING_UNITS),
+  type: createChoiceArbitrary(types.FEEDING_TYPES),
+  amount: createNumberArbitrary(NUMBER_RULES.feedingAmount),
+  unit: createChoiceArbitrary(types.FEEDING_UNITS),
 });
 
 const treatmentFields = {
   product: nameArbitrary,
-  dose: createText(TEXT_LIMITS.dose),
-  batchNumber: createText(TEXT_LIMITS.batchNumber),
-  supplier: createText(TEXT_LIMITS.supplier),
+  dose: createTextArbitrary(TEXT_LIMITS.dose),
+  batchNumber: createTextArbitrary(TEXT_LIMITS.batchNumber),
+  supplier: createTextArbitrary(TEXT_LIMITS.supplier),
 };
 const treatmentArbitrary = fc.oneof(
   fc.record(treatmentFields),
   fc.record({
     ...treatmentFields,
     durationDays: fc.nat(40),
-    withdrawalDays: fc.option(createNumber(NUMBER_RULES.withdrawalDays)),
+    withdrawalDays: fc.option(createNumberArbitrary(NUMBER_RULES.withdrawalDays)),
     hasReminder: fc.boolean(),
   }),
 );
 
 const visitFields = {
-  varroaMethod: createChoice(types.VARROA_METHODS),
-  mitesCounted: createNumber(NUMBER_RULES.mitesCounted),
-  sampleSize: createNumber(NUMBER_RULES.sampleSize),
-  notes: createText(TEXT_LIMITS.notes),
+  varroaMethod: createChoiceArbitrary(types.VARROA_METHODS),
+  mitesCounted: createNumberArbitrary(NUMBER_RULES.mitesCounted),
+  sampleSize: createNumberArbitrary(NUMBER_RULES.sampleSize),
+  notes: createTextArbitrary(TEXT_LIMITS.notes),
   feedings: fc.array(feedingArbitrary, { maxLength: 2 }),
   treatments: fc.array(treatmentArbitrary, { maxLength: 2 }),
 };
@@ -69,29 +71,29 @@ const visitFields = {
 export const quickVisitValuesArbitrary = fc.record({
   ...visitFields,
   notes: nameArbitrary,
-  harvestKg: fc.option(createNumber(NUMBER_RULES.harvestKg)),
+  harvestKg: fc.option(createNumberArbitrary(NUMBER_RULES.harvestKg)),
 });
 
 const inspectionFields = {
   ...visitFields,
-  queenStatus: createChoice(types.QUEEN_STATUSES),
-  queenCells: fc.option(createNumber(NUMBER_RULES.queenCells)),
-  broodPattern: createChoice(types.BROOD_PATTERNS),
-  broodFrames: fc.option(createNumber(NUMBER_RULES.broodFrames)),
-  honeyFrames: createNumber(NUMBER_RULES.honeyFrames),
-  pollenLevel: fc.option(createChoice(types.POLLEN_LEVELS)),
-  strength: createNumber(NUMBER_RULES.strength),
-  beeFrames: fc.option(createNumber(NUMBER_RULES.beeFrames)),
-  temperament: createChoice(types.TEMPERAMENTS),
-  weatherCondition: fc.option(createChoice(types.WEATHER_CONDITIONS)),
+  queenStatus: createChoiceArbitrary(types.QUEEN_STATUSES),
+  queenCells: fc.option(createNumberArbitrary(NUMBER_RULES.queenCells)),
+  broodPattern: createChoiceArbitrary(types.BROOD_PATTERNS),
+  broodFrames: fc.option(createNumberArbitrary(NUMBER_RULES.broodFrames)),
+  honeyFrames: createNumberArbitrary(NUMBER_RULES.honeyFrames),
+  pollenLevel: fc.option(createChoiceArbitrary(types.POLLEN_LEVELS)),
+  strength: createNumberArbitrary(NUMBER_RULES.strength),
+  beeFrames: fc.option(createNumberArbitrary(NUMBER_RULES.beeFrames)),
+  temperament: createChoiceArbitrary(types.TEMPERAMENTS),
+  weatherCondition: fc.option(createChoiceArbitrary(types.WEATHER_CONDITIONS)),
   // Adding 0 turns negative zero into zero, as the number fields do.
   temperatureC: fc.option(fc.double({ min: -20, max: 50, noNaN: true }).map((value) => value + 0)),
-  wind: fc.option(createChoice(types.WIND_LEVELS)),
+  wind: fc.option(createChoiceArbitrary(types.WIND_LEVELS)),
 };
 
 export const inspectionValuesArbitrary = fc.record(inspectionFields);
-export const reminderDaysArbitrary = fc.option(createChoice(types.REMINDER_INTERVALS));
-export const archiveReasonArbitrary = fc.option(createChoice(types.ARCHIVE_REASONS));
+export const reminderDaysArbitrary = fc.option(createChoiceArbitrary(types.REMINDER_INTERVALS));
+export const archiveReasonArbitrary = fc.option(createChoiceArbitrary(types.ARCHIVE_REASONS));
 
 const draftValuesArbitrary = fc.record(
   {
@@ -104,11 +106,11 @@ const draftValuesArbitrary = fc.record(
 );
 
 export const settingsArbitrary = fc.record({
-  tempUnit: createChoice(types.TEMPERATURE_UNITS),
+  tempUnit: createChoiceArbitrary(types.TEMPERATURE_UNITS),
   reminderHour: fc.nat(23),
   reminderMinute: fc.nat(59),
-  appearance: createChoice(types.APPEARANCES),
-  miteThreshold: createChoice(types.MITE_THRESHOLDS),
+  appearance: createChoiceArbitrary(types.APPEARANCES),
+  miteThreshold: createChoiceArbitrary(types.MITE_THRESHOLDS),
   isAutoAdvanceEnabled: fc.boolean(),
 });
 

@@ -68,7 +68,7 @@ export async function pressButtons(...labels) {
   for (const label of labels) await pressElement(getControl('button', label));
 }
 
-export async function pressTwice(element) {
+export async function pressElementTwice(element) {
   fireEvent.press(element);
   await pressElement(element);
 }
@@ -107,7 +107,7 @@ export function listLabels(role, label) {
 }
 
 /** Touches `element` at the first `[x, y]` point, moves through the others, and lifts. */
-export async function dragOver(element, ...points) {
+export async function dragOnElement(element, ...points) {
   const createEvent = ([x, y]) => ({ nativeEvent: { pageX: x, locationX: x, pageY: y } });
   await triggerEvent(() => {
     fireEvent(element, 'responderGrant', createEvent(points[0]));

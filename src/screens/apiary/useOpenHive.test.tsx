@@ -5,9 +5,10 @@ import {
   enterText,
   getControl,
   pressButtons,
-  pressTwice,
+  pressElementTwice,
   queryButton,
   triggerEvent,
+  waitUntilIdle,
 } from '../../../test/support/user';
 import { linden } from '../../../test/support/wizard';
 
@@ -38,7 +39,7 @@ test('a hive that changed after a cancelled press opens with the change', async 
 
 test('a double tap opens one Hive Detail', async () => {
   await renderApp({ hives: [linden] });
-  await pressTwice(getControl('button', 'Linden'));
+  await pressElementTwice(getControl('button', 'Linden'));
 
   await pressButtons('Go back');
 
@@ -52,6 +53,16 @@ test('a tap on the row just after Inspect leaves the wizard on top', async () =>
   await pressButtons('Linden');
 
   expect(screen.getByText('1 of 7')).toBeOnTheScreen();
+});
+
+test('a slow read opens Hive Detail in its loading state', async () => {
+  const { storage } = await renderApp({ hives: [linden] });
+  storage.beforeStatement = () => new Promise(() => {});
+
+  await pressButtons('Linden');
+  await waitUntilIdle();
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 test('a failed read of an intact database is retried on Hive Detail', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHive, buildInspection } from '../../../dev/scenarios/records';
-import { offerBackupFile } from '../../../test/support/backupFile';
+import { setPickedBackup } from '../../../test/support/backupFile';
 import { renderApp, restartApp } from '../../../test/support/renderApp';
 import { parseLocalTime } from '../../../test/support/time';
 import {
@@ -24,7 +24,7 @@ const backedUpRecords = {
 
 async function openPreview() {
   const device = await renderApp({ hives: [linden] });
-  await offerBackupFile(device, backedUpRecords);
+  await setPickedBackup(device, backedUpRecords);
   await pressButtons('Menu', 'Settings', 'Backup and restore', 'Restore a backup', 'Choose file');
   return device;
 }
@@ -119,7 +119,7 @@ test('an undo can itself be undone', async () => {
 
 describe('from the first-run screen', () => {
   test('a backup is restored', async () => {
-    await offerBackupFile(await renderApp(), backedUpRecords);
+    await setPickedBackup(await renderApp(), backedUpRecords);
 
     await pressButtons('Restore a backup', 'Choose file', 'Restore', 'Done');
 

@@ -11,7 +11,7 @@ import {
   pressButtons,
   pressElement,
   pressSystemBack,
-  pressTwice,
+  pressElementTwice,
   queryButton,
 } from '../../../test/support/user';
 import { readNewestInspection } from '../../../test/support/wizard';
@@ -64,7 +64,7 @@ test('saves once when Save is tapped twice', async () => {
   const { storage } = await startVisitFor('Ash');
   await enterText('Notes', 'Hefted');
 
-  await pressTwice(getControl('button', 'Save visit'));
+  await pressElementTwice(getControl('button', 'Save visit'));
 
   expect(storage.countRows('inspections')).toBe(1);
 });

@@ -46,12 +46,19 @@ test('°F changes how a stored temperature is shown', async () => {
   expect(screen.getByText('68°F')).toBeOnTheScreen();
 });
 
-test('the dark appearance applies to the app and the system interface', async () => {
-  const { setSystemAppearance } = await openSettings();
+test('the dark appearance applies to the app', async () => {
+  await openSettings();
 
   await chooseOption('Appearance', 'Dark');
 
   expect(screen.getByText('Display')).toHaveStyle({ color: PALETTES.dark.text });
+});
+
+test('the dark appearance applies to the system interface', async () => {
+  const { setSystemAppearance } = await openSettings();
+
+  await chooseOption('Appearance', 'Dark');
+
   expect(setSystemAppearance).toHaveBeenLastCalledWith('dark');
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { offerBackupFile } from '../../../test/support/backupFile';
+import { setPickedBackup } from '../../../test/support/backupFile';
 import { createAppDevice, launchApp } from '../../../test/support/renderApp';
 import { pressButtons, queryButton, SAVE_ERROR } from '../../../test/support/user';
 import { linden } from '../../../test/support/wizard';
@@ -59,7 +59,7 @@ test('a database with a damaged page leads to the unreadable screen', async () =
 test('a backup replaces a damaged database, which is kept', async () => {
   const device = await createDamagedDevice();
   const damagedDatabase = device.storage.database;
-  await offerBackupFile(device, { hives: [linden] });
+  await setPickedBackup(device, { hives: [linden] });
   await launchApp(device);
 
   await pressButtons('Restore a backup', 'Choose file', 'Restore', 'Done');

@@ -32,13 +32,15 @@ describe('a feeding', () => {
     expect(getRadio('Unit', 'kg')).toBeChecked();
   });
 
-  test('needs a type and an amount', async () => {
+  test.each([
+    ['a type', 'Choose a type of feed.'],
+    ['an amount', 'Enter an amount.'],
+  ])('needs %s', async (_field, expectedMessage) => {
     await openCareEditor('Add feeding');
 
     await pressButtons('Save feeding');
 
-    expect(screen.getByText('Choose a type of feed.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('of 0.25 kg is listed unrounded', async () => {

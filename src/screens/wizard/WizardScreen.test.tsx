@@ -12,7 +12,7 @@ import {
   pickDate,
   pressButtons,
   pressSystemBack,
-  pressTwice,
+  pressElementTwice,
   queryButton,
 } from '../../../test/support/user';
 import {
@@ -111,7 +111,7 @@ test.each([
 test('a double tap on Inspect opens one wizard', async () => {
   await renderApp({ hives: [linden] });
 
-  await pressTwice(getControl('button', 'Inspect Linden'));
+  await pressElementTwice(getControl('button', 'Inspect Linden'));
   await pressButtons('Close');
 
   expect(screen.getByText('Apiary')).toBeOnTheScreen();
@@ -170,7 +170,7 @@ describe('Finish', () => {
   test('saves one inspection and one reminder when "7 days" is tapped twice', async () => {
     const { storage, reminderScheduler } = await renderWizardStep('finish');
 
-    await pressTwice(getControl('button', '7 days'));
+    await pressElementTwice(getControl('button', '7 days'));
 
     expect(storage.selectRows('SELECT status FROM inspections')).toEqual([{ status: 'complete' }]);
     expect(reminderScheduler.listPending()).toHaveLength(1);

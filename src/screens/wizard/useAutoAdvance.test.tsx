@@ -8,7 +8,7 @@ import {
   enterText,
   getRadio,
   pressButtons,
-  pressTwice,
+  pressElementTwice,
 } from '../../../test/support/user';
 import { linden, renderWizardStep } from '../../../test/support/wizard';
 
@@ -116,7 +116,7 @@ test('does not fire with a screen reader', async () => {
 test('moves one step for a double tap', async () => {
   await startInspection();
 
-  await pressTwice(getRadio('Queen status', 'Queen seen'));
+  await pressElementTwice(getRadio('Queen status', 'Queen seen'));
 
   expect(getStepNumber()).toBe(2);
 });

@@ -6,14 +6,14 @@ import { parseLocalTime } from '../../../../test/support/time';
 import {
   advanceTime,
   chooseOption,
-  dragOver,
+  dragOnElement,
   enterText,
   getControl,
   getField,
   getRadio,
   listLabels,
   pressButtons,
-  pressTwice,
+  pressElementTwice,
   triggerEvent,
 } from '../../../../test/support/user';
 import {
@@ -90,7 +90,7 @@ describe('an optional choice', () => {
   test('is not cleared by a double tap', async () => {
     await renderWizardStep('stores');
 
-    await pressTwice(getRadio('Pollen', 'Low'));
+    await pressElementTwice(getRadio('Pollen', 'Low'));
 
     expect(getRadio('Pollen', 'Low')).toBeChecked();
   });
@@ -124,7 +124,7 @@ describe('the strength slider', () => {
       ],
     ],
   ])('after %s has the score %j', async (_gesture, expectedText, points) => {
-    await dragOver(await renderSlider(), ...points);
+    await dragOnElement(await renderSlider(), ...points);
 
     expect(getField('Strength score')).toHaveDisplayValue(expectedText);
   });
