@@ -15,7 +15,7 @@ const device = createPreviewDevice();
 
 const dependencies: AppDependencies = {
   openDatabase: async () =>
-    device.attachConnection(await openPreviewDatabase(device.getCurrentTime())),
+    device.storage.attachConnection(await openPreviewDatabase(device.getCurrentTime())),
   reminderScheduler: device.scheduler,
   fileAccess: browserFileAccess,
   DateTimePicker: PreviewDateTimePicker,

@@ -1,5 +1,7 @@
 import { SCENARIO_NAMES } from './scenarios/scenarios';
 
+const FAULT_NAMES = ['newer-database', 'disk-full', 'render-error'] as const;
+
 const searchParams = new URLSearchParams(location.search);
 
 export const previewOptions = {
@@ -7,4 +9,5 @@ export const previewOptions = {
   scenario: SCENARIO_NAMES.find((name) => name === searchParams.get('scenario')),
   seed: Number(searchParams.get('seed') ?? 1),
   fontScale: Number(searchParams.get('fontScale') ?? 1),
+  fault: FAULT_NAMES.find((name) => name === searchParams.get('fault')),
 };

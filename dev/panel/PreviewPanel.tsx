@@ -7,6 +7,7 @@ import { previewOptions } from '../previewOptions';
 import { OptionButtons } from './OptionButtons';
 import { formatInstant, ReminderList } from './ReminderList';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
+import type { StorageMode } from '../standIns/previewStorage';
 
 const SETTINGS_DIALOG_ID = 'system-settings';
 /** Matches the media query in preview.css. */
@@ -30,9 +31,11 @@ const PERMISSION_OPTIONS = [
   { label: 'Denied', value: 'denied' },
 ] as const;
 const STORAGE_OPTIONS = [
-  { label: 'Working', value: false },
-  { label: 'Fail writes', value: true },
-];
+  { label: 'Working', value: 'working' },
+  { label: 'Fail writes', value: 'failingWrites' },
+  { label: 'Fail reads', value: 'failingReads' },
+  { label: 'Stall', value: 'stalled' },
+] as const;
 
 export function openSettingsDialog(): Promise<void> {
   document.querySelector<HTMLDialogElement>(`#${SETTINGS_DIALOG_ID}`)?.showModal();
@@ -50,7 +53,7 @@ export function PreviewPanel({ device }: { device: PreviewDevice }): ReactNode {
   const { scheduler } = device;
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const isWide = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;
-  const [areWritesFailing, setAreWritesFailing] = useState(false);
+  const [storageMode, setStorageMode] = useState<StorageMode>('working');
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => scheduler.subscribeToChanges(forceRender), [scheduler]);
   useEffect(() => {
@@ -97,10 +100,8 @@ export function PreviewPanel({ device }: { device: PreviewDevice }): ReactNode {
           <OptionButtons
             legend="Storage"
             options={STORAGE_OPTIONS}
-            selectedValue={areWritesFailing}
-            onChoose={(isFailing) =>
-              void device.setWritesFailing(isFailing).then(() => setAreWritesFailing(isFailing))
-            }
+            selectedValue={storageMode}
+            onChoose={(mode) => void device.storage.setMode(mode).then(() => setStorageMode(mode))}
           />
           <ReminderList
             title="Delivered reminders"

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { previewOptions } from '../previewOptions';
 import { Calendar } from './Calendar';
 import { StepButton } from '../../src/components/form/StepButton';
 import { Text } from '../../src/components/Text';
@@ -51,6 +52,8 @@ export function PreviewDateTimePicker({
   renderDialog,
 }: DateTimePickerProps): ReactNode {
   const [pickedValue, setPickedValue] = useState(value);
+  if (previewOptions.fault === 'render-error') throw new Error('Simulated render error');
+
   const picker =
     mode === 'date' ? (
       <Calendar

@@ -3,12 +3,13 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { updateBackupStatus } from '../../src/db/backupRepository';
 import type { SqlConnection } from '../../src/db/database';
+import { NewerSchemaError, StorageWriteError } from '../../src/db/errors';
 import { initializeDatabase } from '../../src/db/initializeDatabase';
 import { replaceLogbook } from '../../src/db/logbookRepository';
 import { previewOptions } from '../previewOptions';
 import { createScenario } from '../scenarios/scenarios';
 
-const { scenario, seed } = previewOptions;
+const { scenario, seed, fault } = previewOptions;
 
 // All scenarios share one file, because expo-sqlite has only six file slots in a browser.
 const BASE_NAME = scenario ? 'scenario' : 'preview';
@@ -22,6 +23,9 @@ function getFileName(): string {
 
 /** Real expo-sqlite. The file is recreated when the scenario changes, and kept across reloads. */
 export async function openPreviewDatabase(now: Date): Promise<SqlConnection> {
+  if (fault === 'newer-database') throw new NewerSchemaError(99, 1);
+  if (fault === 'disk-full') throw new StorageWriteError(new Error('Simulated full disk'));
+
   const expectedContent = `${scenario}:${seed}`;
   if (localStorage.getItem(CONTENT_KEY) === expectedContent)
     return openDatabaseAsync(getFileName());

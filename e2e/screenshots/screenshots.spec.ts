@@ -1,7 +1,7 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, rmSync } from 'node:fs';
 
+import { DEVICES, runFlow, FLOWS } from '../flows/runFlow';
 import { test } from '../support/fixtures';
-import { DEVICES, runTour, TOURS } from '../tours/runTour';
 
 /** Long enough for a fade to end and for a list to render the rows that scrolled into view. */
 const SETTLE_MS = 400;
@@ -26,16 +26,17 @@ test.use({ deviceScaleFactor: 2 });
 for (const [variantName, variant] of Object.entries(VARIANTS)) {
   for (const colorScheme of ['light', 'dark'] as const) {
     const directoryName = `${variantName}-${colorScheme}`;
-    for (const tour of TOURS) {
-      test(`${directoryName} ${tour.name}`, async ({ app, page }) => {
+    for (const flow of FLOWS) {
+      test(`${directoryName} ${flow.name}`, async ({ app, page }) => {
+        const outputDirectory = `dist/screenshots/${directoryName}/${flow.name}`;
+        rmSync(outputDirectory, { recursive: true, force: true });
         await page.emulateMedia({ colorScheme });
-        await runTour(app, tour, variant, async (stateName, stateIndex) => {
-          const fileName = `${tour.name}-${String(stateIndex).padStart(2, '0')}-${stateName}.png`;
-          const path = `dist/screenshots/${directoryName}/${fileName}`;
+        await runFlow(app, flow, variant, async (stateName, stateIndex) => {
+          const path = `${outputDirectory}/${String(stateIndex).padStart(2, '0')}-${stateName}.png`;
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path });
 
-          const readmeImage = README_IMAGES[`${directoryName}/${tour.name}/${stateName}`];
+          const readmeImage = README_IMAGES[`${directoryName}/${flow.name}/${stateName}`];
           if (readmeImage) copyFileSync(path, `docs/images/${readmeImage}.png`);
         });
       });

@@ -1,3 +1,4 @@
+import { DEVICES, runFlow, FLOWS } from '../flows/runFlow';
 import { expect, test } from '../support/fixtures';
 import {
   findHorizontalOverflow,
@@ -5,7 +6,6 @@ import {
   findSmallTargets,
 } from '../support/layoutChecks';
 import { enterMinimalVisit, enterReferenceVisit } from '../support/visits';
-import { DEVICES, runTour, TOURS } from '../tours/runTour';
 
 const CHECKS = [
   ['has 56 dp targets at 390×844', findSmallTargets, { device: DEVICES.phone }],
@@ -25,10 +25,10 @@ const CHECKS = [
 // A dialog that is still fading in would be measured at a lower contrast.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const tour of TOURS) {
+for (const flow of FLOWS) {
   for (const [description, findProblems, variant] of CHECKS) {
-    test(`${tour.name} ${description}`, async ({ app, page }) => {
-      await runTour(app, tour, variant, async (stateName) => {
+    test(`${flow.name} ${description}`, async ({ app, page }) => {
+      await runFlow(app, flow, variant, async (stateName) => {
         expect.soft(await findProblems(page), stateName).toEqual([]);
       });
     });

@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { Flow } from './flow';
 
-export const HIVE_TOURS: Tour[] = [
+export const HIVE_FLOWS: Flow[] = [
   {
     name: 'first-run',
     scenario: '',
@@ -17,10 +17,26 @@ export const HIVE_TOURS: Tour[] = [
       await app.tapButtons('Go back', 'Go back', 'Add hive');
       await capture('add-hive', 'New yard');
       await app.getField('Name').fill('Hive A');
+      await app.tapButtons('New yard');
+      await capture('new-yard', 'New yard');
       await app.tapButtons('Save');
       await capture('one-hive', 'No inspections');
       await app.tapButtons('Hive A');
       await capture('new-hive', 'No check planned');
+      await app.tapButtons('Edit hive', 'Archive');
+      await app.tapRadio('Reason', 'Sold');
+      await app.tapButtons('Archive');
+      for (const name of ['Hive A', 'Hive B', 'Hive C', 'Hive D']) {
+        await app.tapButtons('Add hive');
+        await app.getField('Name').fill(name);
+        await app.tapButtons('Save');
+      }
+      await app.tapRadio('Filter hives', 'Due 0');
+      await capture('nothing-due', 'Nothing is due');
+      await app.tapRadio('Filter hives', 'Attention 0');
+      await capture('nothing-flagged', 'Nothing flagged');
+      await app.tapButtons('Menu', 'Archived hives', 'Restore Hive A');
+      await capture('restore-name-in-use', 'Choose a new name');
     },
   },
   {
@@ -39,6 +55,10 @@ export const HIVE_TOURS: Tour[] = [
       await capture('rename-yard', 'Rename yard');
       await app.tapButtons('Cancel', /^Resume Thistle/);
       await capture('draft-prompt', 'Unfinished inspection');
+      await app.tapButtons('Cancel');
+      await app.pressPanelButton('+1 day');
+      await app.tapButtons(/^Resume Thistle/, 'Resume');
+      await capture('draft-date-prompt', 'Which date?');
       await app.tapButtons('Cancel', 'Menu', 'Archived hives');
       await app.pressPanelButton('Fail writes');
       await app.tapButtons(/^Restore Bramble/);

@@ -1,7 +1,6 @@
-import type { Tour } from './tour';
-import { Preview } from '../support/Preview';
+import type { Flow } from './flow';
 
-export const RECORD_TOURS: Tour[] = [
+export const RECORD_FLOWS: Flow[] = [
   {
     name: 'settings',
     async run(app, capture) {
@@ -36,19 +35,8 @@ export const RECORD_TOURS: Tour[] = [
       await capture('preview', 'In the backup');
       await app.tapButtons('Restore');
       await capture('restored', 'Logbook restored');
-    },
-  },
-  {
-    name: 'start-up',
-    scenario: '',
-    async run(app, capture) {
-      // A second tab holds the database's file lock, so this one cannot open it.
-      const url = app.page.url();
-      await app.page.goto('about:blank');
-      await new Preview(await app.page.context().newPage()).open();
-      await app.page.bringToFront();
-      await app.page.goto(url);
-      await capture('unreadable', "Couldn't open your logbook");
+      await app.tapButtons('Done', 'Menu', 'Settings', 'Backup and restore', 'Undo last restore');
+      await capture('undo-preview', 'In the safety copy');
     },
   },
 ];

@@ -1,7 +1,7 @@
-import type { Tour } from './tour';
+import type { Flow } from './flow';
 import { enterMinimalVisit } from '../support/visits';
 
-export const VISIT_TOURS: Tour[] = [
+export const VISIT_FLOWS: Flow[] = [
   {
     name: 'wizard',
     async run(app, capture) {
@@ -73,10 +73,16 @@ export const VISIT_TOURS: Tour[] = [
       await app.tapRadio('Recent products', /^Formic Pro/);
       await app.tapButtons('Save treatment');
       await capture('yard', 'Save for 3 hives');
-      await app.tapButtons('Save for 3 hives', /^Heather/, 'Quick visit');
+      await app.tapButtons('Save for 3 hives');
+      await capture('saved', 'Saved for 3 hives');
+      await app.tapButtons(/^Heather/);
+      await app.getHeading(/^Heather/).waitFor();
+      await app.tapButtons('Quick visit');
       await app.tapRadio('Mite test', 'Sticky board');
       await app.tapButtons('Increase Mites counted', 'Increase Honey harvested');
       await capture('one-hive', 'Mite drop');
+      await app.tapButtons('Save visit', /^Today.*Harvest/);
+      await capture('detail', 'Harvest');
     },
   },
 ];
