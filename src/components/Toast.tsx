@@ -8,18 +8,22 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 
-/** Clears a screen's footer buttons. */
+// These clear a screen's footer buttons, in one row and in two.
 const BOTTOM_OFFSET = 96;
+const STACKED_BOTTOM_OFFSET = 168;
 
 export function Toast({ message }: { message: string }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isStacked } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
   return (
     <View
       style={[
         tw`absolute inset-x-4 items-center`,
-        { bottom: bottom + BOTTOM_OFFSET, pointerEvents: 'none' },
+        {
+          bottom: bottom + (isStacked ? STACKED_BOTTOM_OFFSET : BOTTOM_OFFSET),
+          pointerEvents: 'none',
+        },
       ]}
     >
       <FadeIn

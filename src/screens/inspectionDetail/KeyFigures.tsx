@@ -24,7 +24,7 @@ function Figure({
     <View
       accessible
       style={tw.style(
-        'items-center justify-center rounded-choice px-1 py-3',
+        'items-center rounded-choice px-1 py-3',
         `bg-${topic}Container`,
         !isStacked && 'flex-1',
       )}

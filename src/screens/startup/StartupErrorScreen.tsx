@@ -19,10 +19,10 @@ const FAILURE_DESCRIPTIONS: Record<StartupFailure, FailureDescription> = {
   newerSchema: {
     icon: 'update',
     title: 'Update Broodbook',
-    message: 'Your logbook was saved by a newer version of the app. It has been left as it is.',
+    message: 'Your logbook is safe, but it needs a newer version of the app.',
   },
   storageFull: {
-    icon: 'harddisk-remove',
+    icon: 'content-save-alert-outline',
     title: SAVE_ERROR_MESSAGE,
     message: 'Free some space on this phone, then try again.',
   },

@@ -48,7 +48,7 @@ export function FilterButton<Value extends string | number>({
           <ChoiceGroup
             label={title}
             isLabelHidden
-            variant="row"
+            variant="chip"
             columnCount={1}
             options={options}
             value={value}

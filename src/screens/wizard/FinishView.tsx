@@ -127,6 +127,8 @@ export function FinishView({
       footer={footer}
     >
       <ScrollBody>
+        {/* At this text size the actions are too tall for the footer, and the summary would hide them. */}
+        {isStacked && actions}
         <RowGroup>
           {summarizeSteps({ inspection, previous, settings }).map((summary, stepIndex) => (
             <ListRow
@@ -136,7 +138,6 @@ export function FinishView({
             />
           ))}
         </RowGroup>
-        {isStacked && actions}
       </ScrollBody>
     </Screen>
   );

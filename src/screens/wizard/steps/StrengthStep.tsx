@@ -15,7 +15,8 @@ import { bindNumberField, changeFields } from '../../visitForm/formControls';
 const MIDDLE_SCORE = 5;
 
 export function StrengthStep({ controls, previous }: StepProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isStacked } = useTheme();
+  const separator = isStacked ? '\n' : ' · ';
   const score = bindNumberField(controls, 'strength', previous?.strength ?? MIDDLE_SCORE);
   return (
     <>
@@ -37,10 +38,10 @@ export function StrengthStep({ controls, previous }: StepProps): ReactNode {
           />
           <View style={tw`flex-row justify-between gap-3 pt-1`}>
             <Text variant="caption" color="textMuted" classes="shrink">
-              1 · Very weak
+              {`${score.rule.min}${separator}Very weak`}
             </Text>
             <Text variant="caption" color="textMuted" classes="shrink text-right">
-              10 · Booming
+              {`${score.rule.max}${separator}Booming`}
             </Text>
           </View>
         </Field>
