@@ -78,10 +78,10 @@ describe('pickFile', () => {
     return expoFileAccess.pickFile();
   }
 
-  test('gives the size in bytes', async () => {
-    const file = await pickFileWithText('🐝');
+  test('gives the size in bytes, byte order mark included', async () => {
+    const file = await pickFileWithText('\uFEFF{}');
 
-    expect(file.sizeBytes).toBe(4);
+    expect(file.sizeBytes).toBe(5);
   });
 
   test('gives the text without its byte order mark', async () => {
